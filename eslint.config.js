@@ -1,0 +1,79 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+const UI_LAYERS = ['router', 'pages', 'components', 'hooks', 'theme'];
+
+// The layers below the UI also run in Node: in tests, benchmarks and `npm run scan`.
+const NATIVE_PACKAGES = {
+  regex: '^(react$|react-native|@react-native|@react-navigation|expo)',
+  allowTypeImports: true,
+  message: 'This layer is portable. Use a service interface instead.',
+};
+
+function restrictImports(files, forbiddenLayers, extraPatterns = []) {
+  const patterns = [
+    {
+      regex: `^(@/|\\./|(\\.\\./)+)(${forbiddenLayers.join('|')})(/|$)`,
+      message:
+        'Imports go one way: pages → components, hooks → store → services → domain.',
+    },
+    {
+      regex: '^(@|\\./|(\\.\\./)+)(dev|test)/',
+      message: 'The app must build without dev/ and test/.',
+    },
+    ...extraPatterns,
+  ];
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'build', 'coverage', '**/.expo']),
+  expoConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      // TypeScript reports these, and faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      'no-nested-ternary': 'error',
+    },
+  },
+  restrictImports(['src/*.tsx', 'src/{router,pages,theme}/**'], ['platform']),
+  restrictImports(['src/{components,hooks}/**'], ['platform', 'pages']),
+  restrictImports(
+    ['src/store/**'],
+    ['platform', ...UI_LAYERS],
+    [NATIVE_PACKAGES],
+  ),
+  restrictImports(
+    ['src/services/**'],
+    ['platform', 'store', ...UI_LAYERS],
+    [NATIVE_PACKAGES],
+  ),
+  restrictImports(
+    ['src/domain/**'],
+    ['platform', 'services', 'store', ...UI_LAYERS],
+    [NATIVE_PACKAGES],
+  ),
+  restrictImports(['src/platform/**'], ['store', ...UI_LAYERS]),
+]);
