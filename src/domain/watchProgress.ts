@@ -1,0 +1,36 @@
+import type { FilmUserData } from './filmUserData';
+
+const WATCHED_FRACTION = 0.9;
+/** A film stopped earlier than this starts from the beginning next time. */
+const MIN_RESUME_POSITION_SEC = 10;
+
+export const NO_RESUME_POSITION: FilmUserData = {
+  positionSec: undefined,
+  durationSec: undefined,
+  playedAt: undefined,
+};
+
+export function isWatchedPosition(
+  positionSec: number,
+  durationSec: number | undefined,
+): boolean {
+  return !!durationSec && positionSec / durationSec > WATCHED_FRACTION;
+}
+
+/** Returns the user data that makes a film resume at `positionSec`. */
+export function createResumePosition(
+  positionSec: number,
+  durationSec: number | undefined,
+  playedAt: number,
+): FilmUserData {
+  return positionSec < MIN_RESUME_POSITION_SEC
+    ? NO_RESUME_POSITION
+    : { positionSec: Math.floor(positionSec), durationSec, playedAt };
+}
+
+export function getPlayedFraction({
+  positionSec = 0,
+  durationSec,
+}: Pick<FilmUserData, 'positionSec' | 'durationSec'>): number {
+  return durationSec ? Math.min(1, positionSec / durationSec) : 0;
+}
