@@ -1,0 +1,9 @@
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** The keychain or keystore. A key consists of letters, digits, ".", "-" and "_". */
+export type SecretStore = KeyValueStorage;
