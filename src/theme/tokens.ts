@@ -1,0 +1,62 @@
+export const colors = {
+  page: '#000000',
+  bar: '#0A0A0A',
+  sheet: '#141414',
+  card: '#1A1A1A',
+  raised: '#262626',
+  field: 'rgba(255, 255, 255, 0.1)',
+  divider: 'rgba(255, 255, 255, 0.1)',
+  pressed: 'rgba(255, 255, 255, 0.14)',
+  track: 'rgba(255, 255, 255, 0.28)',
+  accent: '#E50914',
+  accentText: '#FF4D55',
+  accentTint: 'rgba(229, 9, 20, 0.16)',
+  text: '#FFFFFF',
+  textSecondary: '#AAAAAA',
+  textDisabled: '#808080',
+  highlight: '#FFD700',
+  success: '#46D369',
+  warning: '#FFB74D',
+  error: '#FF6B6B',
+  scrimLight: 'rgba(0, 0, 0, 0.3)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  scrimDark: 'rgba(0, 0, 0, 0.8)',
+  transparent: 'rgba(0, 0, 0, 0)',
+} as const;
+
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  xxxl: 48,
+} as const;
+
+export const radii = {
+  badge: 4,
+  card: 8,
+  group: 12,
+  sheet: 16,
+  full: 999,
+} as const;
+
+export const iconSizes = { sm: 16, md: 20, lg: 24, xl: 40 } as const;
+
+export const layout = {
+  pageInset: spacing.lg,
+  gridGap: spacing.md,
+  touchTarget: 44,
+  controlHeight: 50,
+  maxContentWidth: 640,
+  posterAspectRatio: 2 / 3,
+  backdropAspectRatio: 16 / 9,
+} as const;
+
+export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const durations = { fadeMs: 200, sheetMs: 300 } as const;
+
+/** Caps the system text size in headers and bars, which have a fixed share of the screen. */
+export const MAX_BAR_FONT_SCALE = 1.3;
