@@ -41,8 +41,8 @@ export function isSameFileName(a: string, b: string): boolean {
 }
 
 /** The name of a download until it is complete. */
-export function getPartialFileName(fileName: string): string {
-  return fileName + PARTIAL_SUFFIX;
+export function getPartialFileName(downloadId: string): string {
+  return downloadId + PARTIAL_SUFFIX;
 }
 
 export function isPartialFileName(fileName: string): boolean {
