@@ -1,10 +1,5 @@
 import type { RemoteFile } from '../http/types';
 
-export interface LocalFile {
-  localPath: string;
-  sizeBytes: number;
-}
-
 export interface TransferProgress {
   doneBytes: number;
   /** The response's Content-Length, if it has one. */
@@ -30,7 +25,7 @@ export interface FileDirectory {
   getFileUri(localPath: string): string;
   /** Returns undefined if the file does not exist. */
   getFileSize(localPath: string): number | undefined;
-  listFiles(): LocalFile[];
+  listFileNames(): string[];
   renameFile(localPath: string, newLocalPath: string): void;
   /** Does nothing if the file does not exist. */
   deleteFile(localPath: string): void;

@@ -23,11 +23,16 @@ export function createChunkedStorage(
   storage: KeyValueStorage,
 ): KeyValueStorage {
   const writeQueue = new PQueue({ concurrency: 1 });
+  // Saves a read before each write of a value that is known to have no chunks.
+  const unchunkedKeys = new Set<string>();
 
   async function readValue(key: string): Promise<string | null> {
     const storedValue = await storage.getItem(key);
     const manifest = parseManifest(storedValue);
-    if (!manifest) return storedValue;
+    if (!manifest) {
+      unchunkedKeys.add(key);
+      return storedValue;
+    }
 
     const chunks = await Promise.all(
       getChunkKeys(key, manifest).map(chunkKey => storage.getItem(chunkKey)),
@@ -37,12 +42,15 @@ export function createChunkedStorage(
   }
 
   async function writeValue(key: string, value: string | null): Promise<void> {
-    const previousManifest = parseManifest(await storage.getItem(key));
+    const previousManifest = unchunkedKeys.has(key)
+      ? undefined
+      : parseManifest(await storage.getItem(key));
     if (value === null) {
       await storage.removeItem(key);
     } else if (value.length <= MAX_CHUNK_LENGTH) {
       await storage.setItem(key, value);
     } else {
+      unchunkedKeys.delete(key);
       const slot = previousManifest?.slot === 'a' ? 'b' : 'a';
       await writeChunks(key, slot, splitIntoChunks(value));
     }
