@@ -1,0 +1,56 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface DownloadProgress {
+  downloadId: string;
+  doneBytes: number;
+  totalBytes: number;
+  remainingSec?: number;
+}
+
+export interface LocalFile {
+  localPath: string;
+  sizeBytes: number;
+}
+
+/** What changes too often, or too independently of the app, to be stored. */
+interface DownloadStatusState {
+  progress?: DownloadProgress;
+  /** The complete files in the downloads directory. */
+  files: LocalFile[];
+  freeBytes: number;
+}
+
+const initialState: DownloadStatusState = { files: [], freeBytes: 0 };
+
+export const downloadStatusSlice = createSlice({
+  name: 'downloadStatus',
+  initialState,
+  reducers: {
+    downloadProgressed(state, action: PayloadAction<DownloadProgress>) {
+      state.progress = action.payload;
+    },
+    localFilesListed(
+      state,
+      action: PayloadAction<{ files: LocalFile[]; freeBytes: number }>,
+    ) {
+      Object.assign(state, action.payload);
+    },
+  },
+  selectors: {
+    selectDownloadProgress: (state, downloadId: string | undefined) =>
+      state.progress?.downloadId === downloadId ? state.progress : undefined,
+    selectLocalFiles: state => state.files,
+    selectFreeBytes: state => state.freeBytes,
+    selectUsedBytes: state =>
+      state.files.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0),
+  },
+});
+
+export const { downloadProgressed, localFilesListed } =
+  downloadStatusSlice.actions;
+export const {
+  selectDownloadProgress,
+  selectLocalFiles,
+  selectFreeBytes,
+  selectUsedBytes,
+} = downloadStatusSlice.selectors;

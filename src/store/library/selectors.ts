@@ -1,0 +1,122 @@
+// The Library's list is computed in stages, each cached on its own inputs:
+// join, sort, filter by metadata, search, filter by user data. A keystroke or a
+// highlight therefore repeats only the last stages.
+import { shallowEqual } from 'react-redux';
+import { type FilmListName, getSourceId } from '@/domain/film';
+import { applySortOrder, compareTitles } from '@/domain/libraryEntry';
+import {
+  filterByMetadata,
+  listDecades,
+  listGenres,
+} from '@/domain/libraryFilters';
+import { isHighlightKeyword, searchEntries } from '@/domain/searchEntries';
+import { selectBrowsedFilmIds } from '../browse/slice';
+import { getLibraryEntry, listSourceFilms } from '../catalog/selectors';
+import { getRow } from '../catalog/table';
+import { createAppSelector } from '../createAppSelector';
+import { selectDownloadedFilmIds } from '../downloads/selectors';
+import { selectManualMatchIds } from '../filmUserData/selectors';
+import { selectUserDataByFilmId } from '../filmUserData/slice';
+import { selectSortOrder } from '../settings/slice';
+import { selectActiveSourceId } from '../sources/slice';
+import type { RootState } from '../types';
+import { selectFilters, selectHasFilters, selectQuery } from './slice';
+
+export const selectLibraryRecords = createAppSelector(
+  [state => state.catalog.films, selectActiveSourceId],
+  listSourceFilms,
+);
+
+export const selectEntriesByTitle = createAppSelector(
+  [selectLibraryRecords, state => state.catalog.movies, selectManualMatchIds],
+  (records, movies, manualMatchIds) =>
+    records
+      .map(record => getLibraryEntry(record, movies, manualMatchIds[record.id]))
+      .sort(compareTitles),
+);
+
+export const selectSortedEntries = createAppSelector(
+  [selectEntriesByTitle, selectSortOrder],
+  applySortOrder,
+);
+
+const selectFilteredEntries = createAppSelector(
+  [selectSortedEntries, selectFilters],
+  filterByMetadata,
+);
+
+const selectMatchingFilmIds = createAppSelector(
+  [selectFilteredEntries, selectQuery],
+  (entries, query) =>
+    searchEntries(entries, isHighlightKeyword(query) ? '' : query).map(
+      entry => entry.filmId,
+    ),
+);
+
+export const selectVisibleFilmIds = createAppSelector(
+  [
+    selectMatchingFilmIds,
+    selectFilters,
+    state => isHighlightKeyword(selectQuery(state)),
+    selectUserDataByFilmId,
+    selectDownloadedFilmIds,
+  ],
+  (filmIds, filters, hasKeyword, userDataByFilmId, downloadedFilmIds) => {
+    const { unwatched, downloaded } = filters;
+    const highlighted = filters.highlighted || hasKeyword;
+    if (!highlighted && !unwatched && !downloaded) return filmIds;
+    return filmIds.filter(
+      filmId =>
+        (!highlighted || userDataByFilmId[filmId]?.highlighted) &&
+        (!unwatched || !userDataByFilmId[filmId]?.watched) &&
+        (!downloaded || downloadedFilmIds.has(filmId)),
+    );
+  },
+);
+
+/** The active source's films that have a resume position, most recently played first. */
+export const selectContinueWatchingIds = createAppSelector(
+  [selectUserDataByFilmId, state => state.catalog.films, selectActiveSourceId],
+  (userDataByFilmId, films, sourceId) => {
+    const getPlayedAt = (filmId: string): number =>
+      userDataByFilmId[filmId]?.playedAt ?? 0;
+    return Object.keys(userDataByFilmId)
+      .filter(filmId => userDataByFilmId[filmId]?.positionSec)
+      .filter(filmId => getSourceId(filmId) === sourceId)
+      .filter(filmId => getRow(films, filmId))
+      .sort((a, b) => getPlayedAt(b) - getPlayedAt(a));
+  },
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectGenres = createAppSelector(
+  [selectEntriesByTitle],
+  listGenres,
+);
+
+export const selectDecades = createAppSelector(
+  [selectEntriesByTitle],
+  listDecades,
+);
+
+export function selectFilmCount(state: RootState): number {
+  return selectLibraryRecords(state).length;
+}
+
+export function selectIsSearchActive(state: RootState): boolean {
+  return selectQuery(state).trim() !== '' || selectHasFilters(state);
+}
+
+export function selectListFilmIds(
+  state: RootState,
+  listName: FilmListName,
+): string[] {
+  switch (listName) {
+    case 'library':
+      return selectVisibleFilmIds(state);
+    case 'continueWatching':
+      return selectContinueWatchingIds(state);
+    case 'browse':
+      return selectBrowsedFilmIds(state);
+  }
+}

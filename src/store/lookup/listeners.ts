@@ -1,0 +1,48 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { selectIsOffline, storeOpened } from '../app/slice';
+import { browsedFilmsOpened } from '../browse/slice';
+import { scanFailed, scanSucceeded } from '../scan/slice';
+import { languageChanged } from '../settings/slice';
+import { sourceRemoved } from '../sources/slice';
+import type { StartListening } from '../types';
+import { loadApiKeyStatus } from './apiKey';
+import { runLookups } from './runLookups';
+import {
+  apiKeyLoaded,
+  apiKeyRejected,
+  lookupsFinished,
+  lookupsRequested,
+  selectApiKeyStatus,
+} from './slice';
+
+export function addLookupListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: storeOpened,
+    effect: (_, { dispatch }) => dispatch(loadApiKeyStatus()),
+  });
+
+  // Each of these changes which films are due or whether lookups can run, so it replaces the current run.
+  startListening({
+    matcher: isAnyOf(
+      apiKeyLoaded,
+      apiKeyRejected,
+      browsedFilmsOpened,
+      languageChanged,
+      lookupsRequested,
+      scanFailed,
+      scanSucceeded,
+      sourceRemoved,
+    ),
+    effect: async (
+      _,
+      { cancelActiveListeners, dispatch, getState, signal },
+    ) => {
+      cancelActiveListeners();
+      const hasApiKey = selectApiKeyStatus(getState()) === 'present';
+      if (hasApiKey && !selectIsOffline(getState())) {
+        await dispatch(runLookups(signal));
+      }
+      if (!signal.aborted) dispatch(lookupsFinished());
+    },
+  });
+}

@@ -1,0 +1,75 @@
+import type { KeyValueStorage } from '@/services/storage/types';
+import { type CatalogState, EMPTY_CATALOG } from '../catalog/slice';
+import { EMPTY_TABLE, type Shard, type Table } from '../catalog/table';
+
+/** Part of every storage key, so that no release reads rows of another format. */
+const CATALOG_VERSION = 1;
+
+const STORED_TABLE_NAMES = [
+  'movies',
+  'films',
+  'images',
+  'formats',
+  'lastSeenAt',
+] as const;
+
+function getShardKey(tableName: string, shardIndex: number): string {
+  return `catalog:v${CATALOG_VERSION}:${tableName}:${shardIndex}`;
+}
+
+export async function readCatalog(
+  storage: KeyValueStorage,
+): Promise<CatalogState> {
+  const tables = await Promise.all(
+    STORED_TABLE_NAMES.map(async name => [
+      name,
+      await readTable(storage, name),
+    ]),
+  );
+  return { ...EMPTY_CATALOG, ...Object.fromEntries(tables) };
+}
+
+function readTable(
+  storage: KeyValueStorage,
+  tableName: string,
+): Promise<Table<unknown>> {
+  return Promise.all(
+    EMPTY_TABLE.map((_, shardIndex) =>
+      readShard(storage, getShardKey(tableName, shardIndex)),
+    ),
+  );
+}
+
+async function readShard(
+  storage: KeyValueStorage,
+  shardKey: string,
+): Promise<Shard<unknown>> {
+  try {
+    return JSON.parse((await storage.getItem(shardKey)) ?? '{}');
+  } catch {
+    // The catalog is a cache: the next scan and lookup restore an unreadable shard.
+    return {};
+  }
+}
+
+/** Returns a function that writes the shards that differ from those last written. */
+export function createCatalogWriter(
+  storage: KeyValueStorage,
+  storedCatalog: CatalogState,
+): (catalog: CatalogState) => Promise<void> {
+  const storedTables = STORED_TABLE_NAMES.map(tableName => ({
+    tableName,
+    storedShards: [...storedCatalog[tableName]],
+  }));
+
+  return async function writeCatalog(catalog) {
+    for (const { tableName, storedShards } of storedTables) {
+      for (const [shardIndex, shard] of catalog[tableName].entries()) {
+        if (shard === storedShards[shardIndex]) continue;
+        const shardKey = getShardKey(tableName, shardIndex);
+        await storage.setItem(shardKey, JSON.stringify(shard));
+        storedShards[shardIndex] = shard;
+      }
+    }
+  };
+}

@@ -1,0 +1,154 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import type { CastDevice } from '@/domain/cast';
+import { getFailure } from '@/domain/failure';
+import { throwIfAborted } from '@/services/cancellation';
+import type { RemoteFile } from '@/services/http/types';
+import { castSaved } from '../cast/savedCastSlice';
+import { selectFilmUserData } from '../filmUserData/slice';
+import { runCancellable } from '../runCancellable';
+import { resolveStream } from '../stream/thunks';
+import type { AppThunk, AsyncAppThunk } from '../types';
+import { getController } from './getController';
+import { createFilmItem } from './playbackItem';
+import { savePosition } from './savePosition';
+import {
+  type PlaybackItem,
+  type PlaybackSession,
+  selectSession,
+  sessionEnded,
+  sessionStarted,
+  sessionUpdated,
+} from './slice';
+
+export interface PlaybackOptions {
+  /** Without one, the film plays on this device. */
+  device?: CastDevice;
+  /** Defaults to the film's resume position. */
+  startPositionSec?: number;
+}
+
+export function playFilm(
+  filmId: string,
+  { device, startPositionSec }: PlaybackOptions = {},
+): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    dispatch(savePosition());
+    const item = createFilmItem(getState(), filmId);
+    const { positionSec = 0 } = selectFilmUserData(getState(), filmId) ?? {};
+    if (item) {
+      await dispatch(
+        startSession(item, startPositionSec ?? positionSec, device),
+      );
+    }
+  };
+}
+
+/** Continues the current film at the same second on `device`, or on this device without one. */
+export function transferPlayback(device?: CastDevice): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    const session = selectSession(getState());
+    if (!session) return;
+    const positionSec = session.state === 'ended' ? 0 : session.positionSec;
+    await dispatch(startSession(session.item, positionSec, device));
+  };
+}
+
+/** Replaces the current session. A failure becomes the new session's error state. */
+export function startSession(
+  item: PlaybackItem,
+  positionSec: number,
+  device?: CastDevice,
+): AsyncAppThunk {
+  return async (dispatch, getState, services) => {
+    const session: PlaybackSession = {
+      item,
+      device,
+      state: 'connecting',
+      positionSec,
+      volume: 1,
+      isLoadRequested: false,
+      hasStarted: false,
+    };
+    const previous = selectSession(getState());
+    dispatch(savePosition());
+    dispatch(sessionStarted(session));
+    // A controller replaces its own film, so only a different one needs stopping.
+    if (
+      previous &&
+      getController(previous, services) !== getController(session, services)
+    ) {
+      dispatch(stopController(previous));
+    }
+
+    try {
+      await dispatch(
+        runCancellable(isAnyOf(sessionStarted, sessionEnded), signal =>
+          dispatch(loadSession(session, signal)),
+        ),
+      );
+    } catch (error) {
+      const failure = getFailure(error);
+      if (failure.kind === 'cancelled') return;
+      dispatch(sessionUpdated({ state: 'error', failure }));
+      dispatch(stopController(session));
+    }
+  };
+}
+
+function loadSession(
+  { item, device, positionSec }: PlaybackSession,
+  signal: AbortSignal,
+): AsyncAppThunk {
+  return async (dispatch, _getState, { castService, videoPlayer }) => {
+    const file = await dispatch(resolveItemFile(item, device, signal));
+    throwIfAborted(signal);
+    const media = {
+      ...file,
+      mimeType: item.mimeType,
+      title: item.title,
+      year: item.year,
+      posterUrl: item.posterUri,
+      startPositionSec: positionSec,
+    };
+
+    dispatch(sessionUpdated({ isLoadRequested: true }));
+    if (device && item.filmId) {
+      dispatch(castSaved({ device, filmId: item.filmId, streamUrl: file.url }));
+      await castService.loadMedia(device, media);
+    } else {
+      await videoPlayer.loadMedia(media);
+    }
+  };
+}
+
+/** This device prefers a download. A TV cannot read one, so it always streams. */
+function resolveItemFile(
+  { filmId = '', localPath }: PlaybackItem,
+  device: CastDevice | undefined,
+  signal: AbortSignal,
+): AsyncAppThunk<RemoteFile> {
+  return async (dispatch, _getState, { downloadFiles }) =>
+    localPath && !device
+      ? { url: downloadFiles.getFileUri(localPath), headers: {} }
+      : dispatch(resolveStream(filmId, signal));
+}
+
+export function stopPlayback(): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectSession(getState());
+    if (!session) return;
+    dispatch(savePosition());
+    dispatch(sessionEnded());
+    dispatch(stopController(session));
+  };
+}
+
+function stopController(session: PlaybackSession): AppThunk {
+  return (_dispatch, _getState, services) => {
+    getController(session, services)
+      .stopPlayback()
+      .catch(() => {
+        // Only a receiver that is already disconnected fails to stop.
+      });
+  };
+}

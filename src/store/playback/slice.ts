@@ -1,0 +1,68 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CastDevice } from '@/domain/cast';
+import type { Failure } from '@/domain/failure';
+
+/** What is played: a film, a film's download, or a kept file that has no film. */
+export interface PlaybackItem {
+  filmId?: string;
+  localPath?: string;
+  mimeType: string;
+  title: string;
+  year?: number;
+  posterUri?: string;
+  backdropUri?: string;
+}
+
+export type PlaybackState =
+  'connecting' | 'playing' | 'paused' | 'buffering' | 'ended' | 'error';
+
+export interface PlaybackSession {
+  item: PlaybackItem;
+  /** Absent when the film plays on this device. */
+  device?: CastDevice;
+  state: PlaybackState;
+  failure?: Failure;
+  positionSec: number;
+  durationSec?: number;
+  volume: number;
+  /** Until the player has been given this item, its events describe the previous one. */
+  isLoadRequested: boolean;
+  /** Whether the player has reported a position. Until it has, none is saved. */
+  hasStarted: boolean;
+  /** Set while `positionSec` is a seek target that the player has not confirmed. */
+  seekRequestedAt?: number;
+  volumeRequestedAt?: number;
+}
+
+const initialState: { session?: PlaybackSession } = {};
+
+export const playbackSlice = createSlice({
+  name: 'playback',
+  initialState,
+  reducers: {
+    sessionStarted(state, action: PayloadAction<PlaybackSession>) {
+      state.session = action.payload;
+    },
+    sessionUpdated(state, action: PayloadAction<Partial<PlaybackSession>>) {
+      if (state.session) Object.assign(state.session, action.payload);
+    },
+    sessionEnded(state) {
+      state.session = undefined;
+    },
+  },
+  selectors: {
+    selectSession: ({ session }) => session,
+    selectCastSession: ({ session }) => (session?.device ? session : undefined),
+    selectCastDevice: ({ session }) => session?.device,
+  },
+});
+
+/** Tells whether the player holds the film and accepts commands. */
+export function isControllable({ state }: PlaybackSession): boolean {
+  return state === 'playing' || state === 'paused' || state === 'buffering';
+}
+
+export const { sessionStarted, sessionUpdated, sessionEnded } =
+  playbackSlice.actions;
+export const { selectSession, selectCastSession, selectCastDevice } =
+  playbackSlice.selectors;
