@@ -1,0 +1,207 @@
+import PQueue from 'p-queue';
+import { ServiceError } from '@/domain/failure';
+import type { NfoFields, ScannedFile } from '@/domain/film';
+import { LIMITS, MAX_DIRECTORY_DEPTH } from '@/domain/limits';
+import { getVideoMimeType } from '@/domain/videoFile';
+import { subscribeToAbort, throwIfAborted } from '../cancellation';
+import type { HttpClient } from '../http/types';
+import { parseNfo } from '../nfo/parseNfo';
+import { classifyEntries } from './classifyEntries';
+import {
+  createRequestContext,
+  fetchNfoBytes,
+  fetchSubdirectoryHtml,
+  type RequestContext,
+} from './directoryRequests';
+import { fetchRootListing } from './fetchRootListing';
+import { parseListing } from './parseListing';
+import type { DirectoryEntry } from './resolveHref';
+import {
+  findListedImage,
+  findSidecars,
+  indexSidecars,
+  type SidecarIndex,
+} from './sidecarFiles';
+import type { DirectoryScanOptions } from './types';
+
+interface Scan {
+  options: DirectoryScanOptions;
+  context: RequestContext;
+  queue: PQueue;
+  relativePaths: Set<string>;
+  directoryCount: number;
+}
+
+interface Directory {
+  /** Undefined for the source's root. */
+  name?: string;
+  /** The relative path with a trailing slash, or the empty string for the root. */
+  pathPrefix: string;
+  /** One per level above this directory. See `createSignature`. */
+  ancestorSignatures: string[];
+}
+
+interface VideoContext {
+  pathPrefix: string;
+  sidecarIndex: SidecarIndex;
+  isSoleFilm: boolean;
+}
+
+const MAX_CONCURRENT_REQUESTS = 6;
+
+// A film is reported once its .nfo is read, so that precedes the queued listings.
+const LISTING_PRIORITY = 0;
+const NFO_PRIORITY = 1;
+
+export async function scanDirectoryTree(
+  httpClient: HttpClient,
+  options: DirectoryScanOptions,
+): Promise<ScannedFile[]> {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const unsubscribe = subscribeToAbort(options.signal, () =>
+    controller.abort(),
+  );
+  const scan: Scan = {
+    options,
+    context: createRequestContext(httpClient, { ...options, signal }),
+    queue: new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS }),
+    relativePaths: new Set(),
+    directoryCount: 0,
+  };
+
+  try {
+    const entries = await fetchRootListing(scan.context, options.baseUrl);
+    const root = { pathPrefix: '', ancestorSignatures: [] };
+    return await scanEntries(scan, root, entries);
+  } finally {
+    // After a failure, this ends the requests that are queued or in flight.
+    scan.queue.clear();
+    controller.abort();
+    unsubscribe();
+  }
+}
+
+async function scanEntries(
+  scan: Scan,
+  directory: Directory,
+  entries: DirectoryEntry[],
+): Promise<ScannedFile[]> {
+  const { pathPrefix, ancestorSignatures } = directory;
+  const signature = createSignature(entries);
+  // One repeated entry proves no cycle: "Films/Films/Films" can be real.
+  if (entries.length > 1 && ancestorSignatures.includes(signature)) return [];
+
+  const contents = classifyEntries(entries, directory.name);
+  const canDescend =
+    scan.options.includeSubdirectories &&
+    ancestorSignatures.length < MAX_DIRECTORY_DEPTH;
+  const subdirectories = canDescend ? contents.subdirectories : [];
+  const videos = contents.videos.filter(({ name }) =>
+    registerPath(scan, pathPrefix + name),
+  );
+  scan.directoryCount += subdirectories.length;
+  assertWithinLimit('directoryCount', scan.directoryCount);
+  assertWithinLimit('filmCount', scan.relativePaths.size);
+
+  const sidecarIndex = indexSidecars(entries);
+  const results = await Promise.all([
+    ...videos.map(video => {
+      const isSoleFilm = contents.soleFilmVideos.has(video);
+      return scanVideo(scan, video, { pathPrefix, sidecarIndex, isSoleFilm });
+    }),
+    ...subdirectories.map(({ name, url }) =>
+      scanSubdirectory(scan, url, {
+        name,
+        pathPrefix: `${pathPrefix}${name}/`,
+        ancestorSignatures: [...ancestorSignatures, signature],
+      }),
+    ),
+  ]);
+  return results.flat();
+}
+
+async function scanSubdirectory(
+  scan: Scan,
+  url: string,
+  directory: Directory,
+): Promise<ScannedFile[]> {
+  const html = await enqueueRequest(scan, LISTING_PRIORITY, () =>
+    fetchSubdirectoryHtml(scan.context, url),
+  );
+  const entries = html && parseListing(html, url);
+  return entries ? scanEntries(scan, directory, entries) : [];
+}
+
+async function scanVideo(
+  scan: Scan,
+  { name, url, sizeBytes }: DirectoryEntry,
+  { pathPrefix, sidecarIndex, isSoleFilm }: VideoContext,
+): Promise<ScannedFile> {
+  const sidecars = findSidecars(sidecarIndex, name, isSoleFilm);
+  const file: ScannedFile = {
+    relativePath: pathPrefix + name,
+    fileName: name,
+    streamUrl: url,
+    mimeType: getVideoMimeType(name),
+    sizeBytes,
+    posterUrl: sidecars.posterUrl,
+    backdropUrl: sidecars.backdropUrl,
+  };
+  const nfo = await fetchNfoFields(scan, sidecars.nfoUrls, sidecarIndex);
+  if (nfo) file.nfo = nfo;
+
+  throwIfAborted(scan.context.signal);
+  scan.options.onFiles?.([file]);
+  return file;
+}
+
+/** Resolves with the fields of the first file in `nfoUrls` that has any. */
+async function fetchNfoFields(
+  scan: Scan,
+  nfoUrls: string[],
+  sidecarIndex: SidecarIndex,
+): Promise<NfoFields | undefined> {
+  for (const url of nfoUrls) {
+    const bytes = await enqueueRequest(scan, NFO_PRIORITY, () =>
+      fetchNfoBytes(scan.context, url),
+    );
+    const fields =
+      bytes && parseNfo(bytes, name => findListedImage(sidecarIndex, name));
+    if (fields) return fields;
+  }
+  return undefined;
+}
+
+function enqueueRequest<Body>(
+  { queue, context }: Scan,
+  priority: number,
+  sendRequest: () => Promise<Body>,
+): Promise<Body> {
+  throwIfAborted(context.signal);
+  return queue.add(sendRequest, { priority });
+}
+
+/** HTTP hides symbolic links, so a cycle shows only as a listing that repeats an ancestor's. */
+function createSignature(entries: DirectoryEntry[]): string {
+  return entries.map(({ name, sizeBytes }) => `${name}/${sizeBytes}`).join('/');
+}
+
+/** Returns false for a repeated path: two names can differ in their Unicode form alone. */
+function registerPath({ relativePaths }: Scan, relativePath: string): boolean {
+  if (relativePaths.has(relativePath)) return false;
+  relativePaths.add(relativePath);
+  return true;
+}
+
+function assertWithinLimit(
+  limitName: 'filmCount' | 'directoryCount',
+  count: number,
+): void {
+  if (count > LIMITS[limitName]) {
+    throw new ServiceError(
+      { kind: 'limitExceeded', limitName },
+      `Scan limit exceeded: ${limitName}=${count}, limit=${LIMITS[limitName]}`,
+    );
+  }
+}

@@ -1,0 +1,60 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import type { NfoFields } from '@/domain/film';
+import { parseMovieElement } from './movieElement';
+import { type ImageLocator, readMovieFields } from './readMovieFields';
+
+const MOVIE_START_TAG = /<movie[\s>]/i;
+const MOVIE_ELEMENT = /^[^]*?<\/movie\s*>/i;
+const MARKUP_START = /^\s*<[?!a-z]/i;
+const TMDB_LINK = /themoviedb\.org\/movie\/([1-9]\d*)/i;
+const IMDB_LINK = /imdb\.[a-z]+\/(?:[a-z-]{2,5}\/)?title\/(tt\d{7,})/i;
+
+/**
+ * Reads an .nfo file: <movie> XML, text with a TMDB or IMDb link, or XML
+ * followed by such a link. Returns undefined if it is malformed or has no field.
+ */
+export function parseNfo(
+  bytes: Uint8Array,
+  locateImage: ImageLocator = () => undefined,
+): NfoFields | undefined {
+  const text = legacyHookDecode(
+    bytes,
+    getEncoding(bytes, { defaultEncoding: 'utf-8' }),
+  );
+  const definedFields = Object.entries(readFields(text, locateImage)).filter(
+    ([, value]) => value !== undefined,
+  );
+  return definedFields.length > 0
+    ? Object.fromEntries(definedFields)
+    : undefined;
+}
+
+function readFields(text: string, locateImage: ImageLocator): NfoFields {
+  const startIndex = text.search(MOVIE_START_TAG);
+  if (startIndex === -1) {
+    // A link in an HTML page or a <tvshow> file does not identify this film.
+    return MARKUP_START.test(text) ? {} : readLinkedIds(text);
+  }
+
+  const xml = MOVIE_ELEMENT.exec(text.slice(startIndex))?.[0];
+  const movie = xml && parseMovieElement(xml);
+  if (!movie) return {};
+
+  const fields = readMovieFields(movie, locateImage);
+  const linkedIds = readLinkedIds(
+    text.slice(0, startIndex) + text.slice(startIndex + xml.length),
+  );
+  return {
+    ...fields,
+    tmdbId: fields.tmdbId ?? linkedIds.tmdbId,
+    imdbId: fields.imdbId ?? linkedIds.imdbId,
+  };
+}
+
+function readLinkedIds(text: string): NfoFields {
+  return {
+    tmdbId: TMDB_LINK.exec(text)?.[1],
+    imdbId: IMDB_LINK.exec(text)?.[1]?.toLowerCase(),
+  };
+}

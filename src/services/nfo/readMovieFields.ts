@@ -1,0 +1,98 @@
+import type { NfoFields } from '@/domain/film';
+import { parseHttpUrl } from '@/domain/httpUrl';
+import { findElements, findTexts, getText, type XmlNode } from './movieElement';
+import { parseRuntime } from './parseRuntime';
+
+/** Returns the URL of the image file `fileName` beside the .nfo file, if there is one. */
+export type ImageLocator = (fileName: string) => string | undefined;
+
+const YEAR = /(?:18|19|20)\d\d/;
+const TMDB_ID = /^[1-9]\d*$/;
+const IMDB_ID = /^tt\d{7,}$/;
+
+export function readMovieFields(
+  movie: XmlNode[],
+  locateImage: ImageLocator,
+): NfoFields {
+  return {
+    title: findTexts(movie, 'title').map(collapseWhitespace)[0],
+    year: readYear(movie),
+    runtimeMin: findTexts(movie, 'runtime').map(parseRuntime)[0],
+    plot: findTexts(movie, 'plot', 'outline').map(unwrapLines)[0],
+    genres: readGenres(movie),
+    tmdbId: listIds(movie, 'tmdb').find(id => TMDB_ID.test(id)),
+    imdbId: listIds(movie, 'imdb').find(id => IMDB_ID.test(id)),
+    posterUrl: resolveFirstImage(listPosters(movie), locateImage),
+    backdropUrl: resolveFirstImage(listBackdrops(movie), locateImage),
+  };
+}
+
+function readYear(movie: XmlNode[]): number | undefined {
+  const dates = findTexts(movie, 'year', 'premiered', 'releasedate');
+  const match = YEAR.exec(dates.join(' '));
+  return match ? Number(match[0]) : undefined;
+}
+
+function readGenres(movie: XmlNode[]): string[] | undefined {
+  const wrapped = findElements(movie, 'genres').flatMap(
+    ({ children }) => children,
+  );
+  const genres = [...findTexts(movie, 'genre'), ...findTexts(wrapped, 'genre')]
+    .flatMap(text => text.split(/[/,;|]/))
+    .map(collapseWhitespace)
+    .filter(Boolean);
+  return genres.length > 0 ? [...new Set(genres)] : undefined;
+}
+
+function listIds(movie: XmlNode[], provider: 'tmdb' | 'imdb'): string[] {
+  const typedIds = findElements(movie, 'uniqueid').filter(
+    ({ attributes }) => attributes.type && attributes.type !== 'unknown',
+  );
+  const providerIds = typedIds
+    .filter(({ attributes }) => attributes.type?.toLowerCase() === provider)
+    .map(getText);
+  // Kodi repeats its default <uniqueid> in <id>, whichever database that is from.
+  const typedValues = new Set(typedIds.map(getText));
+  const untypedIds = findTexts(movie, 'id').filter(id => !typedValues.has(id));
+  return [
+    ...providerIds,
+    ...findTexts(movie, `${provider}id`, provider),
+    ...untypedIds,
+  ];
+}
+
+function listPosters(movie: XmlNode[]): string[] {
+  return findElements(movie, 'thumb')
+    .filter(({ attributes }) => (attributes.aspect || 'poster') === 'poster')
+    .map(getText);
+}
+
+function listBackdrops(movie: XmlNode[]): string[] {
+  return findElements(movie, 'fanart').flatMap(fanart => {
+    const thumbs = findTexts(fanart.children, 'thumb');
+    return thumbs.length > 0 ? thumbs : [getText(fanart)];
+  });
+}
+
+function resolveFirstImage(
+  references: string[],
+  locateImage: ImageLocator,
+): string | undefined {
+  for (const reference of references) {
+    const url = locateImage(reference) ?? parseHttpUrl(reference)?.href;
+    if (url) return url;
+  }
+  return undefined;
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Joins the lines that an XML formatter wrapped and indented, and keeps other line breaks. */
+function unwrapLines(text: string): string {
+  return text
+    .split(/\n(?![ \t])/)
+    .map(collapseWhitespace)
+    .join('\n');
+}
