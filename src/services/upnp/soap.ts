@@ -1,0 +1,112 @@
+import { ServiceError } from '@/domain/failure';
+import { assertSuccessStatus } from '../http/assertSuccessStatus';
+import type { HttpClient, HttpRequest, HttpResponse } from '../http/types';
+import type { UpnpService } from './types';
+import {
+  escapeXml,
+  findChild,
+  getChildText,
+  getLocalName,
+  getText,
+  parseXml,
+  type XmlElement,
+} from './xml';
+
+/** Devices require the arguments in the order of the service's specification. */
+export type ActionArguments = Record<string, string | number>;
+
+/** The output arguments by name, unescaped once. */
+export type ActionResult = Record<string, string | undefined>;
+
+class UpnpFaultError extends ServiceError {
+  readonly errorCode: number;
+
+  constructor(actionName: string, errorCode: number) {
+    super(
+      { kind: 'serverError' },
+      `UPnP action failed: actionName=${actionName}, errorCode=${errorCode}`,
+    );
+    this.errorCode = errorCode;
+  }
+}
+
+/** Returns the UPnP errorCode if `error` is a SOAP fault (0 if the fault has none). */
+export function getFaultCode(error: unknown): number | undefined {
+  return error instanceof UpnpFaultError ? error.errorCode : undefined;
+}
+
+/** Calls one action of `service`. A SOAP fault rejects with `serverError`; see `getFaultCode`. */
+export async function invokeAction(
+  httpClient: HttpClient,
+  { serviceType, controlUrl }: UpnpService,
+  actionName: string,
+  actionArguments: ActionArguments,
+  options: Pick<HttpRequest, 'timeoutMs' | 'signal' | 'limitName'>,
+): Promise<ActionResult> {
+  const response = await httpClient.requestText({
+    ...options,
+    url: controlUrl,
+    method: 'POST',
+    headers: {
+      'Content-Type': 'text/xml; charset="utf-8"',
+      SOAPACTION: `"${serviceType}#${actionName}"`,
+    },
+    body: formatEnvelope(serviceType, actionName, actionArguments),
+  });
+  return parseActionResponse(response, actionName);
+}
+
+function formatEnvelope(
+  serviceType: string,
+  actionName: string,
+  actionArguments: ActionArguments,
+): string {
+  return [
+    '<?xml version="1.0" encoding="utf-8"?>',
+    '<s:Envelope xmlns:s="http://schemas.xmlsoap.org/soap/envelope/" s:encodingStyle="http://schemas.xmlsoap.org/soap/encoding/">',
+    `<s:Body><u:${actionName} xmlns:u="${escapeXml(serviceType)}">`,
+    ...Object.entries(actionArguments).map(
+      ([name, value]) => `<${name}>${escapeXml(String(value))}</${name}>`,
+    ),
+    `</u:${actionName}></s:Body></s:Envelope>`,
+  ].join('');
+}
+
+function parseActionResponse(
+  response: HttpResponse<string>,
+  actionName: string,
+): ActionResult {
+  const body = parseEnvelopeBody(response);
+  const fault = findChild(body, 'Fault');
+  if (fault) {
+    const upnpError = findChild(findChild(fault, 'detail'), 'UPnPError');
+    const errorCode = Number(getChildText(upnpError, 'errorCode')) || 0;
+    throw new UpnpFaultError(actionName, errorCode);
+  }
+
+  assertSuccessStatus(response);
+  const result = findChild(body, `${actionName}Response`);
+  if (!result) {
+    throw new ServiceError(
+      { kind: 'invalidResponse' },
+      `The SOAP body has no response element: actionName=${actionName}`,
+    );
+  }
+  return Object.fromEntries(
+    result.children
+      .filter(node => typeof node !== 'string')
+      .map(element => [getLocalName(element), getText(element)]),
+  );
+}
+
+function parseEnvelopeBody(
+  response: HttpResponse<string>,
+): XmlElement | undefined {
+  try {
+    return findChild(parseXml(response.body, 'Envelope'), 'Body');
+  } catch (error) {
+    // For an HTML error page, the status is the more specific cause.
+    assertSuccessStatus(response);
+    throw error;
+  }
+}
