@@ -1,10 +1,7 @@
-import { normalizeText } from '@/domain/normalizeText';
+import { findExtras, isExtraFileName } from '@/domain/filmExtras';
+import { createTitleKey } from '@/domain/filmPath/createTitleKey';
 import { parseFilmPath } from '@/domain/parseFilmPath';
-import {
-  isSystemEntry,
-  isVideoFileName,
-  removeVideoExtension,
-} from '@/domain/videoFile';
+import { isSystemEntry, isVideoFileName } from '@/domain/videoFile';
 import type { DirectoryEntry } from './resolveHref';
 
 interface DirectoryContents {
@@ -14,102 +11,47 @@ interface DirectoryContents {
   soleFilmVideos: Set<DirectoryEntry>;
 }
 
-interface ExtraPatterns {
-  video: RegExp;
-  directory: RegExp;
-}
-
-const DEFINITE_EXTRAS: ExtraPatterns = {
-  video:
-    /^sample-|(^|[-._ ])(sample|trailer)[-._ ]?\d?$|-(behindthescenes|deleted|deletedscene|featurette)$/i,
-  directory:
-    /^(samples?|trailers?|extras?|featurettes|behind the scenes|deleted scenes|backdrops|extrafanart|extrathumbs)$/i,
-};
-
-/** These also match films and categories: "the-big-short.mp4", "Animation/Shorts". */
-const AMBIGUOUS_EXTRAS: ExtraPatterns = {
-  video: /-(clip|extra|interview|other|scene|short)$/i,
-  directory: /^(clips|interviews|other|scenes|shorts)$/i,
-};
-
-/**
- * Selects the videos to list and the subdirectories to scan. Extras are left
- * out only in a film's own subdirectory. `directoryName` is undefined for the
- * source's root.
- */
+/** Selects the videos to list and the subdirectories to scan. The source's root has no `directoryName`. */
 export function classifyEntries(
   entries: DirectoryEntry[],
   directoryName: string | undefined,
 ): DirectoryContents {
-  const candidates = entries.filter(
-    ({ name, isDirectory }) =>
-      (isDirectory || isVideoFileName(name)) && !isSystemEntry(name),
+  const directories = entries.filter(
+    ({ name, isDirectory }) => isDirectory && !isSystemEntry(name),
   );
-  const features = removeExtras(candidates, directoryName ?? '');
-  const featureVideos = features.filter(entry => !entry.isDirectory);
-  const hasSoleFilm = isSameFilm(featureVideos);
-  const isFilmDirectory =
-    directoryName !== undefined &&
-    (featureVideos.length > 0 ? hasSoleFilm : hasYear(directoryName));
+  const videoFiles = entries.filter(
+    ({ name, isDirectory }) =>
+      !isDirectory && isVideoFileName(name) && !isSystemEntry(name),
+  );
+  const extraNames =
+    directoryName === undefined
+      ? new Set()
+      : findExtras(
+          videoFiles.map(({ name }) => name),
+          directories.map(({ name }) => name),
+        );
 
-  const selected = isFilmDirectory ? features : candidates;
+  const videos = videoFiles.filter(({ name }) => !extraNames.has(name));
   return {
-    videos: selected.filter(entry => !entry.isDirectory),
-    subdirectories: selected.filter(entry => entry.isDirectory),
-    soleFilmVideos: new Set(hasSoleFilm ? featureVideos : []),
+    videos,
+    subdirectories: directories.filter(({ name }) => !extraNames.has(name)),
+    soleFilmVideos: new Set(findSoleFilmVideos(videos)),
   };
 }
 
-function removeExtras(
-  entries: DirectoryEntry[],
-  directoryName: string,
-): DirectoryEntry[] {
-  const remaining = entries.filter(
-    entry => !isExtra(entry, DEFINITE_EXTRAS, directoryName),
+function findSoleFilmVideos(videos: DirectoryEntry[]): DirectoryEntry[] {
+  if (videos.length === 1) return videos;
+  const [first, ...others] = videos.filter(
+    ({ name }) => !isExtraFileName(name),
   );
-  const unambiguous = remaining.filter(
-    entry => !isExtra(entry, AMBIGUOUS_EXTRAS, directoryName),
-  );
-  if (unambiguous.length === remaining.length) return remaining;
-
-  const video = unambiguous.find(entry => !entry.isDirectory);
-  const isNamedAfterFilm =
-    video &&
-    (hasYear(directoryName) ||
-      getTitleKey(directoryName) === getTitleKey(video.name));
-  return isNamedAfterFilm ? unambiguous : remaining;
+  if (!first) return [];
+  const filmKey = getFilmKey(first);
+  return others.every(video => getFilmKey(video) === filmKey)
+    ? [first, ...others]
+    : [];
 }
 
-function isExtra(
-  { name, isDirectory }: DirectoryEntry,
-  patterns: ExtraPatterns,
-  directoryName: string,
-): boolean {
-  if (isDirectory) return patterns.directory.test(name);
-  const baseName = removeVideoExtension(name);
-  return (
-    patterns.video.test(baseName) &&
-    createComparisonKey(baseName) !== getTitleKey(directoryName)
-  );
-}
-
-function isSameFilm([first, ...others]: DirectoryEntry[]): boolean {
-  if (!first) return false;
-  return others.every(
-    ({ name }) =>
-      getTitleKey(name) === getTitleKey(first.name) &&
-      parseFilmPath(name).parsedYear === parseFilmPath(first.name).parsedYear,
-  );
-}
-
-function hasYear(entryName: string): boolean {
-  return parseFilmPath(entryName).parsedYear !== undefined;
-}
-
-function getTitleKey(entryName: string): string {
-  return createComparisonKey(parseFilmPath(entryName).parsedTitle);
-}
-
-function createComparisonKey(title: string): string {
-  return normalizeText(title).replace(/[-._ ]/g, '');
+function getFilmKey({ name }: DirectoryEntry): string {
+  const { parsedTitle, parsedYear } = parseFilmPath(name);
+  return `${createTitleKey(parsedTitle)}/${parsedYear}`;
 }

@@ -1,11 +1,12 @@
 import PQueue from 'p-queue';
-import { ServiceError } from '@/domain/failure';
 import type { NfoFields, ScannedFile } from '@/domain/film';
-import { LIMITS, MAX_DIRECTORY_DEPTH } from '@/domain/limits';
+import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import { getVideoMimeType } from '@/domain/videoFile';
-import { subscribeToAbort, throwIfAborted } from '../cancellation';
+import { throwIfAborted } from '../cancellation';
+import { assertWithinLimit } from '../dlna/assertWithinLimit';
 import type { HttpClient } from '../http/types';
 import { parseNfo } from '../nfo/parseNfo';
+import { runInAbortScope } from '../upnp/runInAbortScope';
 import { classifyEntries } from './classifyEntries';
 import {
   createRequestContext,
@@ -53,33 +54,26 @@ const MAX_CONCURRENT_REQUESTS = 6;
 const LISTING_PRIORITY = 0;
 const NFO_PRIORITY = 1;
 
-export async function scanDirectoryTree(
+export function scanDirectoryTree(
   httpClient: HttpClient,
   options: DirectoryScanOptions,
 ): Promise<ScannedFile[]> {
-  const controller = new AbortController();
-  const { signal } = controller;
-  const unsubscribe = subscribeToAbort(options.signal, () =>
-    controller.abort(),
-  );
-  const scan: Scan = {
-    options,
-    context: createRequestContext(httpClient, { ...options, signal }),
-    queue: new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS }),
-    relativePaths: new Set(),
-    directoryCount: 0,
-  };
-
-  try {
-    const entries = await fetchRootListing(scan.context, options.baseUrl);
-    const root = { pathPrefix: '', ancestorSignatures: [] };
-    return await scanEntries(scan, root, entries);
-  } finally {
-    // After a failure, this ends the requests that are queued or in flight.
-    scan.queue.clear();
-    controller.abort();
-    unsubscribe();
-  }
+  return runInAbortScope(options.signal, async ({ signal }) => {
+    const scan: Scan = {
+      options,
+      context: createRequestContext(httpClient, { ...options, signal }),
+      queue: new PQueue({ concurrency: MAX_CONCURRENT_REQUESTS }),
+      relativePaths: new Set(),
+      directoryCount: 0,
+    };
+    try {
+      const entries = await fetchRootListing(scan.context, options.baseUrl);
+      const root = { pathPrefix: '', ancestorSignatures: [] };
+      return await scanEntries(scan, root, entries);
+    } finally {
+      scan.queue.clear();
+    }
+  });
 }
 
 async function scanEntries(
@@ -192,16 +186,4 @@ function registerPath({ relativePaths }: Scan, relativePath: string): boolean {
   if (relativePaths.has(relativePath)) return false;
   relativePaths.add(relativePath);
   return true;
-}
-
-function assertWithinLimit(
-  limitName: 'filmCount' | 'directoryCount',
-  count: number,
-): void {
-  if (count > LIMITS[limitName]) {
-    throw new ServiceError(
-      { kind: 'limitExceeded', limitName },
-      `Scan limit exceeded: ${limitName}=${count}, limit=${LIMITS[limitName]}`,
-    );
-  }
 }

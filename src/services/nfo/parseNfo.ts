@@ -1,14 +1,13 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import type { NfoFields } from '@/domain/film';
+import { parseExternalIds } from '@/domain/parseExternalIds';
 import { parseMovieElement } from './movieElement';
 import { type ImageLocator, readMovieFields } from './readMovieFields';
 
 const MOVIE_START_TAG = /<movie[\s>]/i;
 const MOVIE_ELEMENT = /^[^]*?<\/movie\s*>/i;
 const MARKUP_START = /^\s*<[?!a-z]/i;
-const TMDB_LINK = /themoviedb\.org\/movie\/([1-9]\d*)/i;
-const IMDB_LINK = /imdb\.[a-z]+\/(?:[a-z-]{2,5}\/)?title\/(tt\d{7,})/i;
 
 /**
  * Reads an .nfo file: <movie> XML, text with a TMDB or IMDb link, or XML
@@ -34,7 +33,7 @@ function readFields(text: string, locateImage: ImageLocator): NfoFields {
   const startIndex = text.search(MOVIE_START_TAG);
   if (startIndex === -1) {
     // A link in an HTML page or a <tvshow> file does not identify this film.
-    return MARKUP_START.test(text) ? {} : readLinkedIds(text);
+    return MARKUP_START.test(text) ? {} : parseExternalIds(text);
   }
 
   const xml = MOVIE_ELEMENT.exec(text.slice(startIndex))?.[0];
@@ -42,19 +41,12 @@ function readFields(text: string, locateImage: ImageLocator): NfoFields {
   if (!movie) return {};
 
   const fields = readMovieFields(movie, locateImage);
-  const linkedIds = readLinkedIds(
+  const linkedIds = parseExternalIds(
     text.slice(0, startIndex) + text.slice(startIndex + xml.length),
   );
   return {
     ...fields,
     tmdbId: fields.tmdbId ?? linkedIds.tmdbId,
     imdbId: fields.imdbId ?? linkedIds.imdbId,
-  };
-}
-
-function readLinkedIds(text: string): NfoFields {
-  return {
-    tmdbId: TMDB_LINK.exec(text)?.[1],
-    imdbId: IMDB_LINK.exec(text)?.[1]?.toLowerCase(),
   };
 }
