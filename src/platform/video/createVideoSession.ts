@@ -8,6 +8,7 @@ import {
 } from 'expo-video';
 import type { Failure } from '@/domain/failure';
 import type { PlaybackEvent, PlaybackMedia } from '@/services/playback/types';
+import { escapeUrl } from '../escapeUrl';
 import { createStateReporter, type PlayerState } from './createStateReporter';
 
 const PROGRESS_INTERVAL_SEC = 0.5;
@@ -35,7 +36,11 @@ export function createVideoSession(
   { url, headers, title, startPositionSec }: PlaybackMedia,
   emit: (event: PlaybackEvent) => void,
 ): VideoSession {
-  const player = createVideoPlayer({ uri: url, headers, metadata: { title } });
+  const player = createVideoPlayer({
+    uri: escapeUrl(url),
+    headers,
+    metadata: { title },
+  });
   const { reportState, cancelTimer } = createStateReporter(emit, () =>
     reportFailure({ kind: 'playbackFailed' }),
   );
