@@ -4,11 +4,12 @@ import { LIMITS } from '@/domain/limits';
 export function assertWithinLimit(
   limitName: 'filmCount' | 'directoryCount',
   count: number,
+  maxCount: number = LIMITS[limitName],
 ): void {
-  if (count > LIMITS[limitName]) {
+  if (count > maxCount) {
     throw new ServiceError(
       { kind: 'limitExceeded', limitName },
-      `Limit exceeded: ${limitName}=${count}, limit=${LIMITS[limitName]}`,
+      `Limit exceeded: limitName=${limitName}, count=${count}, maxCount=${maxCount}`,
     );
   }
 }

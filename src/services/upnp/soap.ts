@@ -8,6 +8,7 @@ import {
   getChildText,
   getLocalName,
   getText,
+  listChildren,
   parseXml,
   type XmlElement,
 } from './xml';
@@ -93,9 +94,10 @@ function parseActionResponse(
     );
   }
   return Object.fromEntries(
-    result.children
-      .filter(node => typeof node !== 'string')
-      .map(element => [getLocalName(element), getText(element)]),
+    listChildren(result).map(element => [
+      getLocalName(element),
+      getText(element),
+    ]),
   );
 }
 

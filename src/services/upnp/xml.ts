@@ -56,6 +56,10 @@ export function findChildren(
   return parent?.children.filter(node => isElementNamed(node, localName)) ?? [];
 }
 
+export function listChildren(parent: XmlElement): XmlElement[] {
+  return parent.children.filter(node => typeof node !== 'string');
+}
+
 export function getLocalName({ tagName }: XmlElement): string {
   return tagName.slice(tagName.indexOf(':') + 1);
 }
