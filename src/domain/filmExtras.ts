@@ -1,11 +1,11 @@
-import { normalizeText } from './normalizeText';
+import { createTitleKey } from './filmPath/createTitleKey';
 import { parseFilmPath } from './parseFilmPath';
 import { removeVideoExtension } from './videoFile';
 
 /** "sample", "Alien-trailer2": no film has such a name. */
 const PREVIEW_NAME = /(^|-\s?)(sample|trailer|teaser)[ ._-]?\d{0,2}$/i;
 
-/** A film can have such a name ("The Trailer"), so these need a main film beside them. */
+/** A film can have such a name ("The Trailer"), so these count only in a film's own directory. */
 const EXTRA_NAMES = [
   /(^|[ ._([-])(sample|trailer|teaser)[ ._-]?\d{0,2}[)\]]?$/i,
   /^sample[._-]/i,
@@ -22,37 +22,43 @@ export function isExtraFileName(fileName: string): boolean {
 }
 
 /**
- * Returns the entries of one subdirectory that are a film's samples, trailers
- * and extras. A subdirectory with several different films has none. The rule
- * does not apply to the source's own directory.
+ * Returns the names of the entries in the subdirectory `directoryName` that are
+ * a film's samples, trailers and extras. A subdirectory with several different
+ * films has none. The rule does not apply to the source's root directory.
  */
 export function findExtras(
+  directoryName: string,
   videoFileNames: string[],
-  directoryNames: string[],
+  subdirectoryNames: string[],
 ): Set<string> {
   const extraNames = new Set([
     ...videoFileNames.filter(isExtraFileName),
-    ...directoryNames.filter(name => EXTRAS_DIRECTORY_NAME.test(name)),
+    ...subdirectoryNames.filter(name => EXTRAS_DIRECTORY_NAME.test(name)),
   ]);
   if (extraNames.size === 0) return extraNames;
 
-  const [mainFileName, ...otherFileNames] = videoFileNames.filter(
-    fileName => !extraNames.has(fileName),
-  );
-  if (mainFileName === undefined) {
-    return new Set(videoFileNames.filter(isPreviewFileName));
-  }
+  const previewNames = new Set(videoFileNames.filter(isPreviewFileName));
+  const [filmPath, ...otherPaths] = videoFileNames
+    .filter(fileName => !extraNames.has(fileName))
+    .map(fileName => `${directoryName}/${fileName}`);
+  if (filmPath === undefined) return previewNames;
 
   // Several files with one title are the parts or the versions of one film.
-  const title = getTitleKey(mainFileName);
-  const hasOneFilm = otherFileNames.every(name => getTitleKey(name) === title);
-  return hasOneFilm ? extraNames : new Set();
+  const titleKey = getTitleKey(filmPath);
+  if (otherPaths.some(path => getTitleKey(path) !== titleKey)) return new Set();
+  return isFilmDirectory(directoryName, titleKey) ? extraNames : previewNames;
+}
+
+/** Distinguishes "Alien" and "Alien (1979)" from a category with one film, such as "Horror". */
+function isFilmDirectory(directoryName: string, titleKey: string): boolean {
+  const { parsedTitle, parsedYear } = parseFilmPath(directoryName);
+  return parsedYear !== undefined || createTitleKey(parsedTitle) === titleKey;
 }
 
 function isPreviewFileName(fileName: string): boolean {
   return PREVIEW_NAME.test(removeVideoExtension(fileName));
 }
 
-function getTitleKey(fileName: string): string {
-  return normalizeText(parseFilmPath(fileName).parsedTitle);
+function getTitleKey(filmPath: string): string {
+  return createTitleKey(parseFilmPath(filmPath).parsedTitle);
 }

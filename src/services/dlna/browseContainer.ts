@@ -3,7 +3,7 @@ import type { ScannedFile } from '@/domain/film';
 import { LIMITS, SOURCE_TIMEOUT_MS } from '@/domain/limits';
 import type { HttpClient } from '../http/types';
 import { invokeAction } from '../upnp/soap';
-import { assertWithinLimit } from './assertWithinLimit';
+import { assertWithinLimit } from '../assertWithinLimit';
 import { listDistinctFiles } from './fileIdentity';
 import { type DidlContent, parseDidl } from './parseDidl';
 import type { DlnaContainer, DlnaListing, DlnaServer } from './types';

@@ -5,7 +5,7 @@ import {
 } from '@/domain/failure';
 import { SOURCE_TIMEOUT_MS } from '@/domain/limits';
 import { throwIfAborted } from '../cancellation';
-import { runInAbortScope } from '../upnp/runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import type { UpnpTransport } from '../upnp/types';
 import {
   createNotMediaServerError,

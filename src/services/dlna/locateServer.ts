@@ -1,7 +1,7 @@
 import { getFailure, ServiceError } from '@/domain/failure';
 import type { DlnaSource } from '@/domain/source';
 import { throwIfAborted } from '../cancellation';
-import { runInAbortScope } from '../upnp/runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import type { DlnaClient, DlnaServer } from './types';
 
 /** Finds the server of `source`, also after its address, its port or its UDN has changed. */

@@ -3,7 +3,7 @@ import type { ScannedFile } from '@/domain/film';
 import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import type { DlnaSource } from '@/domain/source';
 import { throwIfAborted } from '../cancellation';
-import { runInAbortScope } from '../upnp/runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import { resolvePinnedContainer } from './resolvePinnedContainer';
 import type { DlnaClient, DlnaListing, DlnaServer } from './types';
 import { walkContainers } from './walkContainers';

@@ -1,17 +1,16 @@
 import type { ScannedFile } from '@/domain/film';
 import { findExtras } from '@/domain/filmExtras';
 import { isSystemEntry } from '@/domain/videoFile';
-import { assertWithinLimit } from './assertWithinLimit';
+import { assertWithinLimit } from '../assertWithinLimit';
 import { getFileKey, listDistinctFiles } from './fileIdentity';
-import type { DlnaListing } from './types';
+import type { DlnaContainer, DlnaListing } from './types';
 
 interface WalkOptions {
   maxDepth: number;
   onFiles?: (files: ScannedFile[]) => void;
 }
 
-interface PendingContainer {
-  id: string;
+interface PendingContainer extends DlnaContainer {
   /** Its files are extras. It is browsed so that views such as "All Video" can omit them too. */
   isExtra: boolean;
 }
@@ -52,7 +51,10 @@ export async function walkContainers(
     return { ...content, children };
   }
 
-  const root = await readContainer({ id: rootId, isExtra: false }, 0);
+  const root = await readContainer(
+    { id: rootId, title: '', isExtra: false },
+    0,
+  );
   const levels: ContainerContent[][] = [];
   let pendingContainers = root.children;
   while (pendingContainers.length > 0) {
@@ -79,6 +81,7 @@ function classifyEntries(
     depth === 0
       ? new Set()
       : findExtras(
+          container.title,
           files.map(file => file.fileName),
           children.map(child => child.title),
         );
@@ -88,9 +91,9 @@ function classifyEntries(
   return {
     films: files.filter(file => !isExtra(file.fileName)),
     extras: files.filter(file => isExtra(file.fileName)),
-    children: children.map(({ id, title }) => ({
-      id,
-      isExtra: isExtra(title),
+    children: children.map(child => ({
+      ...child,
+      isExtra: isExtra(child.title),
     })),
   };
 }

@@ -27,6 +27,7 @@ export function classifyEntries(
     directoryName === undefined
       ? new Set()
       : findExtras(
+          directoryName,
           videoFiles.map(({ name }) => name),
           directories.map(({ name }) => name),
         );

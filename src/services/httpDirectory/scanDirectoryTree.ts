@@ -3,10 +3,10 @@ import type { NfoFields, ScannedFile } from '@/domain/film';
 import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import { getVideoMimeType } from '@/domain/videoFile';
 import { throwIfAborted } from '../cancellation';
-import { assertWithinLimit } from '../dlna/assertWithinLimit';
+import { assertWithinLimit } from '../assertWithinLimit';
 import type { HttpClient } from '../http/types';
 import { parseNfo } from '../nfo/parseNfo';
-import { runInAbortScope } from '../upnp/runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import { classifyEntries } from './classifyEntries';
 import {
   createRequestContext,

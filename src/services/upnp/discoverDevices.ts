@@ -1,5 +1,5 @@
 import { fetchDevices } from './deviceDescription';
-import { runInAbortScope } from './runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import { searchLocations, type SsdpSearch } from './ssdp';
 import type { UpnpDevice, UpnpTransport } from './types';
 
