@@ -1,4 +1,4 @@
-import { subscribeToAbort } from '../cancellation';
+import { subscribeToAbort } from './cancellation';
 
 /** Runs `task` with a controller that aborts when `signal` does, and when `task` settles. */
 export async function runInAbortScope<Result>(
