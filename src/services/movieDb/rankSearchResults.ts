@@ -1,5 +1,5 @@
+import { createTitleKey } from '@/domain/filmPath/createTitleKey';
 import type { MovieQuery } from '@/domain/lookupRules';
-import { normalizeText } from '@/domain/normalizeText';
 import { getReleaseYear, type TmdbSummary } from './tmdbResponses';
 
 /** A festival premiere and the general release often fall in consecutive years. */
@@ -30,10 +30,4 @@ export function rankSearchResults(
     .map(movie => ({ movie, rank: getRank(movie) }))
     .sort((first, second) => first.rank - second.rank)
     .map(({ movie }) => movie);
-}
-
-function createTitleKey(title: string): string {
-  return normalizeText(title)
-    .replaceAll('&', 'and')
-    .replace(/[^\p{L}\p{N}]/gu, '');
 }
