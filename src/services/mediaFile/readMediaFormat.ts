@@ -1,10 +1,10 @@
-import type { InputTrack, MediaCodec } from 'mediabunny';
+import type * as Mediabunny from 'mediabunny';
 import { ServiceError } from '@/domain/failure';
 import type { MediaFormat } from '@/domain/mediaFormat';
 import type { RangeReader } from './openRangeReader';
 import { isMp4File, readMp4Headers } from './readMp4Headers';
 
-const CODEC_NAMES: Partial<Record<MediaCodec, string>> = {
+const CODEC_NAMES: Partial<Record<Mediabunny.MediaCodec, string>> = {
   av1: 'AV1',
   avc: 'H.264',
   hevc: 'HEVC',
@@ -32,9 +32,8 @@ const MATROSKA_CODEC_NAMES = new Map<unknown, string>([
 export async function readMediaFormat(
   reader: RangeReader,
 ): Promise<MediaFormat> {
-  // The library is over 1 MB of code, so it is not evaluated at launch.
   const { BufferSource, CustomSource, Input, MATROSKA, MP4, QTFF, WEBM } =
-    await import('mediabunny');
+    loadMediabunny();
   const source = (await isMp4File(reader))
     ? new BufferSource(await readMp4Headers(reader))
     : new CustomSource({
@@ -46,10 +45,11 @@ export async function readMediaFormat(
   try {
     const [videoTrack] = await input.getVideoTracks();
     const [audioTrack] = await input.getAudioTracks();
+    if (!videoTrack) throw new Error('The file has no video track');
     return {
-      width: await videoTrack?.getCodedWidth(),
-      height: await videoTrack?.getCodedHeight(),
-      videoCodec: videoTrack && (await getCodecName(videoTrack)),
+      width: await videoTrack.getCodedWidth(),
+      height: await videoTrack.getCodedHeight(),
+      videoCodec: await getCodecName(videoTrack),
       audioCodec: audioTrack && (await getCodecName(audioTrack)),
     };
   } catch (error) {
@@ -63,7 +63,15 @@ export async function readMediaFormat(
   }
 }
 
-async function getCodecName(track: InputTrack): Promise<string | undefined> {
+/** The library is over 1 MB of code. An inline require keeps Metro from evaluating it at launch. */
+function loadMediabunny(): typeof Mediabunny {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('mediabunny');
+}
+
+async function getCodecName(
+  track: Mediabunny.InputTrack,
+): Promise<string | undefined> {
   const codec = await track.getCodec();
   if (!codec) return MATROSKA_CODEC_NAMES.get(await track.getInternalCodecId());
   return codec.startsWith('pcm-') ? 'PCM' : CODEC_NAMES[codec];
