@@ -51,6 +51,8 @@ export async function invokeAction(
     headers: {
       'Content-Type': 'text/xml; charset="utf-8"',
       SOAPACTION: `"${serviceType}#${actionName}"`,
+      // libupnp closes the connection without saying so, and a POST that reuses it fails.
+      Connection: 'close',
     },
     body: formatEnvelope(serviceType, actionName, actionArguments),
   });
