@@ -30,7 +30,8 @@ export function findReleaseTag(text: string): number | undefined {
   for (const match of text.matchAll(WORD)) {
     const word = match[0].toLowerCase();
     if (RELEASE_TAGS.has(`${previousWord}-${word}`)) return previousIndex;
-    if (RELEASE_TAGS.has(word) || TAG_FORM.test(word)) return match.index;
+    const isTag = RELEASE_TAGS.has(word) || TAG_FORM.test(word);
+    if (isTag && previousWord !== 'the') return match.index;
     previousWord = word;
     previousIndex = match.index;
   }

@@ -61,6 +61,6 @@ function splitName(name: string): ParsedName {
 /** If only a year or notes follow a prefix, that prefix is the title: "[REC] (2007)". */
 function hasOwnTitle({ title, year }: ParsedName): boolean {
   const isOnlyYear =
-    year === undefined && isFilmYear(Number(title.replace(/[()]/g, '')));
+    year === undefined && isFilmYear(Number(title.replace(/[()[\]]/g, '')));
   return title !== '' && !isOnlyYear;
 }

@@ -6,6 +6,8 @@ const PREFIX_FORMS = [
   /[wW]{3}\.[\w-]+\.[a-zA-Z]{2,6}[ ._@-]+/,
   /[\w-]+\.(?:com|net|org|to|cc|tv)(?: - |@|_)/,
   /\([\w-]+(?:\.[\w-]{2,})+\)[ ._-]*/,
+  // The group in a name that consists of brackets: "[Group][Title][720p]".
+  /\[[^\]]*\](?=(?:\[[^\]]*\])+$)/,
   // Release groups in brackets, but neither a year nor a title with a sequel number ("[REC] 2").
   /(?!\[\d{4}\]|\[[a-zA-Z]+\][ ._]?[2-9²³⁴](?:$|[ ._:]))(?:[[【{][^\]】}]*[\]】}][ ._-]*)+/,
   // A position in a list: "2. ", "(2) " or "02 - ".

@@ -2,7 +2,7 @@ function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
-/** These never belong to a title, so the title ends before the first. A hyphen joins a tag of two words. */
+/** The title ends before the first of these. A hyphen joins a tag of two words. */
 export const RELEASE_TAGS = createWordSet(`
   bluray blu-ray bd25 bd50 bdmv bdscr uhdbd hddvd hd-dvd remux laserdisc
   dvd dvd5 dvd9 dvdr dvdscr dvdivx svcd ntsc
