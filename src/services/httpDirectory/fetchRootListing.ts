@@ -56,7 +56,7 @@ async function fetchEntries(
   }
   assertSuccessStatus(response);
 
-  const entries = parseListing(response.body, directoryUrl.href);
+  const entries = await parseListing(response.body, directoryUrl.href);
   if (!entries) throw createNotListingError(baseUrl);
   return entries;
 }

@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { isVideoFileName } from '@/domain/videoFile';
+import { waitForDelay } from '../cancellation';
 import { type DirectoryEntry, resolveHref } from './resolveHref';
 
 interface Link {
@@ -15,6 +16,8 @@ interface Page {
   hasPasswordField: boolean;
 }
 
+const CHUNK_CHARACTER_COUNT = 100_000;
+
 // Neither pattern matches a rounded size, which always has a unit ("22K").
 const NGINX_SIZE_AFTER_LINK = /^ +\d\d-\w{3}-\d{4} \d\d:\d\d +(\d+)\s*$/;
 const IIS_SIZE_BEFORE_LINK = /\d:\d\d(?: [AP]M)? +(\d+) $/;
@@ -25,11 +28,11 @@ const SORT_HREF = /^\?(C=[NMS]|sort=name)/;
 const PARENT_LINK_TEXT = /^\.\.\/?$|parent directory/i;
 
 /** Returns the direct children of `directoryUrl`, or undefined if `html` is not a directory listing. */
-export function parseListing(
+export async function parseListing(
   html: string,
   directoryUrl: string,
-): DirectoryEntry[] | undefined {
-  const page = parsePage(html);
+): Promise<DirectoryEntry[] | undefined> {
+  const page = await parsePage(html);
   const entriesByUrl = new Map<string, DirectoryEntry>();
   for (const { href, sizeText } of page.links) {
     const entry = resolveHref(href, directoryUrl);
@@ -63,8 +66,20 @@ function parseSize(sizeText = ''): number | undefined {
   return /^\d{1,15}$/.test(sizeText) ? Number(sizeText) : undefined;
 }
 
-function parsePage(html: string): Page {
+/** Yields between chunks, so that a listing of several megabytes does not freeze the screen. */
+async function parsePage(html: string): Promise<Page> {
   const page: Page = { title: '', links: [], hasPasswordField: false };
+  const parser = createPageParser(page);
+  for (let offset = 0; offset < html.length; offset += CHUNK_CHARACTER_COUNT) {
+    if (offset > 0) await waitForDelay(0);
+    parser.write(html.slice(offset, offset + CHUNK_CHARACTER_COUNT));
+  }
+  parser.end();
+  return page;
+}
+
+/** Creates a parser that fills in `page`. */
+function createPageParser(page: Page): Parser {
   let rowLink: Link | undefined;
   // The text since the last <a>, </a> or <title> tag.
   let text = '';
@@ -87,7 +102,7 @@ function parsePage(html: string): Page {
     text = '';
   }
 
-  new Parser({
+  return new Parser({
     onopentag(tagName, attributes) {
       if (tagName === 'a') {
         openLink(attributes.href);
@@ -109,6 +124,5 @@ function parsePage(html: string): Page {
       else if (tagName === 'tr' || tagName === 'pre') closeRow();
       else if (tagName === 'title') page.title ||= text;
     },
-  }).end(html);
-  return page;
+  });
 }

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 import type { NfoFields, ScannedFile } from '@/domain/film';
 import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import { getVideoMimeType } from '@/domain/videoFile';
-import { throwIfAborted } from '../cancellation';
+import { throwIfAborted, waitForDelay } from '../cancellation';
 import { assertWithinLimit } from '../assertWithinLimit';
 import type { HttpClient } from '../http/types';
 import { parseNfo } from '../nfo/parseNfo';
@@ -123,7 +123,7 @@ async function scanSubdirectory(
   const html = await enqueueRequest(scan, LISTING_PRIORITY, () =>
     fetchSubdirectoryHtml(scan.context, url),
   );
-  const entries = html && parseListing(html, url);
+  const entries = html && (await parseListing(html, url));
   return entries ? scanEntries(scan, directory, entries) : [];
 }
 
@@ -160,8 +160,10 @@ async function fetchNfoFields(
     const bytes = await enqueueRequest(scan, NFO_PRIORITY, () =>
       fetchNfoBytes(scan.context, url),
     );
-    const fields =
-      bytes && parseNfo(bytes, name => findListedImage(sidecarIndex, name));
+    if (!bytes) continue;
+    // Yielding sends the next request first, so that parsing overlaps its latency.
+    await waitForDelay(0);
+    const fields = parseNfo(bytes, name => findListedImage(sidecarIndex, name));
     if (fields) return fields;
   }
   return undefined;

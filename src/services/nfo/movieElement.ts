@@ -4,15 +4,21 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
  * A node as fast-xml-parser returns it with `preserveOrder`: text, or an
  * element whose children are stored under its tag name.
  */
-export type XmlNode = {
+type XmlNode = {
   '#text'?: string;
   ':@'?: Record<string, string>;
 } & { [tagName: string]: XmlNode[] | undefined };
 
 export interface XmlElement {
   attributes: Record<string, string | undefined>;
-  children: XmlNode[];
+  /** Includes the text of the descendants, in document order. */
+  text: string;
+  /** By lower-case tag name. */
+  children: Map<string, XmlElement[]>;
 }
+
+const COMMENT_OR_ELEMENT =
+  /<!--[^]*?-->|<([^\s/<>!?]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?(?:<\/\1\s*>|$))/g;
 
 const parser = new XMLParser({
   // Keeps the word order of a plot that contains markup.
@@ -24,48 +30,71 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   // Decodes numeric character references.
   htmlEntities: true,
-  transformTagName: tagName => tagName.toLowerCase(),
+  // Saves building a path string for each node.
+  jPath: false,
 });
 
-/** Returns the children of the <movie> element `xml`, or undefined if it is malformed. */
-export function parseMovieElement(xml: string): XmlNode[] | undefined {
+/** Parses `xml`, one <movie> element, keeping the children in `tagNames`. Returns undefined if it is malformed. */
+export function parseMovieElement(
+  xml: string,
+  tagNames: Set<string>,
+): XmlElement | undefined {
   // The parser alone returns partial data for most malformed input.
   if (XMLValidator.validate(xml) !== true) return undefined;
   try {
-    return findElements(parser.parse(xml), 'movie')[0]?.children;
+    return createElement(parser.parse(selectChildren(xml, tagNames)));
   } catch {
     // The parser rejects some valid XML, such as elements nested 100 deep.
     return undefined;
   }
 }
 
-export function findElements(nodes: XmlNode[], tagName: string): XmlElement[] {
-  return nodes
-    .filter(node => tagName in node)
-    .map(node => ({
-      attributes: node[':@'] ?? {},
-      children: node[tagName] ?? [],
-    }));
+export function getChildren(parent: XmlElement, tagName: string): XmlElement[] {
+  return parent.children.get(tagName) ?? [];
 }
 
-/** Returns the non-empty texts of the elements with these names, in the order of `tagNames`. */
-export function findTexts(nodes: XmlNode[], ...tagNames: string[]): string[] {
+/** Returns the non-empty texts of the children with these names, in the order of `tagNames`. */
+export function getChildTexts(
+  parent: XmlElement,
+  ...tagNames: string[]
+): string[] {
   return tagNames
-    .flatMap(tagName => findElements(nodes, tagName))
+    .flatMap(tagName => getChildren(parent, tagName))
     .map(getText)
     .filter(Boolean);
 }
 
-export function getText({ children }: XmlElement): string {
-  return joinText(children).trim();
+export function getText({ text }: XmlElement): string {
+  return text.trim();
 }
 
-function joinText(nodes: XmlNode[]): string {
-  return nodes
-    .map(node => {
-      const [tagName = ''] = Object.keys(node);
-      if (tagName === 'br') return '\n';
-      return node['#text'] ?? joinText(node[tagName] ?? []);
-    })
+/** The cast list and other unused elements would take most of the parsing time. */
+function selectChildren(xml: string, tagNames: Set<string>): string {
+  const content = xml.slice(xml.indexOf('>'));
+  return [...content.matchAll(COMMENT_OR_ELEMENT)]
+    .filter(([, tagName = '']) => tagNames.has(tagName.toLowerCase()))
+    .map(([element]) => element)
     .join('');
+}
+
+function createElement(
+  nodes: XmlNode[],
+  attributes: XmlElement['attributes'] = {},
+): XmlElement {
+  const element: XmlElement = { attributes, text: '', children: new Map() };
+  for (const node of nodes) {
+    if ('#text' in node) element.text += node['#text'];
+    else appendChild(element, node);
+  }
+  return element;
+}
+
+function appendChild(parent: XmlElement, node: XmlNode): void {
+  const [sourceName = ''] = Object.keys(node);
+  const tagName = sourceName.toLowerCase();
+  const child = createElement(node[sourceName] ?? [], node[':@']);
+  const siblings = getChildren(parent, tagName);
+  siblings.push(child);
+  parent.children.set(tagName, siblings);
+  parent.text += tagName === 'br' ? '\n' : child.text;
 }

@@ -2,7 +2,6 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import type { NfoFields } from '@/domain/film';
 import { parseExternalIds } from '@/domain/parseExternalIds';
-import { parseMovieElement } from './movieElement';
 import { type ImageLocator, readMovieFields } from './readMovieFields';
 
 const MOVIE_START_TAG = /<movie[\s>]/i;
@@ -37,10 +36,9 @@ function readFields(text: string, locateImage: ImageLocator): NfoFields {
   }
 
   const xml = MOVIE_ELEMENT.exec(text.slice(startIndex))?.[0];
-  const movie = xml && parseMovieElement(xml);
-  if (!movie) return {};
+  const fields = xml && readMovieFields(xml, locateImage);
+  if (!fields) return {};
 
-  const fields = readMovieFields(movie, locateImage);
   const linkedIds = parseExternalIds(
     text.slice(0, startIndex) + text.slice(startIndex + xml.length),
   );

@@ -1,6 +1,12 @@
 import type { NfoFields } from '@/domain/film';
 import { parseHttpUrl } from '@/domain/httpUrl';
-import { findElements, findTexts, getText, type XmlNode } from './movieElement';
+import {
+  getChildren,
+  getChildTexts,
+  getText,
+  parseMovieElement,
+  type XmlElement,
+} from './movieElement';
 import { parseRuntime } from './parseRuntime';
 
 /** Returns the URL of the image file `fileName` beside the .nfo file, if there is one. */
@@ -10,15 +16,25 @@ const YEAR = /(?:18|19|20)\d\d/;
 const TMDB_ID = /^[1-9]\d*$/;
 const IMDB_ID = /^tt\d{7,}$/;
 
+const TAG_NAMES = new Set([
+  ...['title', 'plot', 'outline', 'genre', 'genres', 'runtime'],
+  ...['year', 'premiered', 'releasedate'],
+  ...['uniqueid', 'id', 'tmdbid', 'tmdb', 'imdbid', 'imdb'],
+  ...['thumb', 'fanart'],
+]);
+
+/** Returns undefined if `xml`, which is one <movie> element, is malformed. */
 export function readMovieFields(
-  movie: XmlNode[],
+  xml: string,
   locateImage: ImageLocator,
-): NfoFields {
+): NfoFields | undefined {
+  const movie = parseMovieElement(xml, TAG_NAMES);
+  if (!movie) return undefined;
   return {
-    title: findTexts(movie, 'title').map(collapseWhitespace)[0],
+    title: getChildTexts(movie, 'title').map(collapseWhitespace)[0],
     year: readYear(movie),
-    runtimeMin: findTexts(movie, 'runtime').map(parseRuntime)[0],
-    plot: findTexts(movie, 'plot', 'outline').map(unwrapLines)[0],
+    runtimeMin: getChildTexts(movie, 'runtime').map(parseRuntime)[0],
+    plot: getChildTexts(movie, 'plot', 'outline').map(unwrapLines)[0],
     genres: readGenres(movie),
     tmdbId: listIds(movie, 'tmdb').find(id => TMDB_ID.test(id)),
     imdbId: listIds(movie, 'imdb').find(id => IMDB_ID.test(id)),
@@ -27,25 +43,23 @@ export function readMovieFields(
   };
 }
 
-function readYear(movie: XmlNode[]): number | undefined {
-  const dates = findTexts(movie, 'year', 'premiered', 'releasedate');
+function readYear(movie: XmlElement): number | undefined {
+  const dates = getChildTexts(movie, 'year', 'premiered', 'releasedate');
   const match = YEAR.exec(dates.join(' '));
   return match ? Number(match[0]) : undefined;
 }
 
-function readGenres(movie: XmlNode[]): string[] | undefined {
-  const wrapped = findElements(movie, 'genres').flatMap(
-    ({ children }) => children,
-  );
-  const genres = [...findTexts(movie, 'genre'), ...findTexts(wrapped, 'genre')]
+function readGenres(movie: XmlElement): string[] | undefined {
+  const genres = [movie, ...getChildren(movie, 'genres')]
+    .flatMap(parent => getChildTexts(parent, 'genre'))
     .flatMap(text => text.split(/[/,;|]/))
     .map(collapseWhitespace)
     .filter(Boolean);
   return genres.length > 0 ? [...new Set(genres)] : undefined;
 }
 
-function listIds(movie: XmlNode[], provider: 'tmdb' | 'imdb'): string[] {
-  const typedIds = findElements(movie, 'uniqueid').filter(
+function listIds(movie: XmlElement, provider: 'tmdb' | 'imdb'): string[] {
+  const typedIds = getChildren(movie, 'uniqueid').filter(
     ({ attributes }) => attributes.type && attributes.type !== 'unknown',
   );
   const providerIds = typedIds
@@ -53,23 +67,25 @@ function listIds(movie: XmlNode[], provider: 'tmdb' | 'imdb'): string[] {
     .map(getText);
   // Kodi repeats its default <uniqueid> in <id>, whichever database that is from.
   const typedValues = new Set(typedIds.map(getText));
-  const untypedIds = findTexts(movie, 'id').filter(id => !typedValues.has(id));
+  const untypedIds = getChildTexts(movie, 'id').filter(
+    id => !typedValues.has(id),
+  );
   return [
     ...providerIds,
-    ...findTexts(movie, `${provider}id`, provider),
+    ...getChildTexts(movie, `${provider}id`, provider),
     ...untypedIds,
   ];
 }
 
-function listPosters(movie: XmlNode[]): string[] {
-  return findElements(movie, 'thumb')
+function listPosters(movie: XmlElement): string[] {
+  return getChildren(movie, 'thumb')
     .filter(({ attributes }) => (attributes.aspect || 'poster') === 'poster')
     .map(getText);
 }
 
-function listBackdrops(movie: XmlNode[]): string[] {
-  return findElements(movie, 'fanart').flatMap(fanart => {
-    const thumbs = findTexts(fanart.children, 'thumb');
+function listBackdrops(movie: XmlElement): string[] {
+  return getChildren(movie, 'fanart').flatMap(fanart => {
+    const thumbs = getChildTexts(fanart, 'thumb');
     return thumbs.length > 0 ? thumbs : [getText(fanart)];
   });
 }
@@ -86,7 +102,7 @@ function resolveFirstImage(
 }
 
 function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Joins the lines that an XML formatter wrapped and indented, and keeps other line breaks. */
