@@ -25,8 +25,11 @@ export function createFilmRecord(
 ): FilmRecord {
   if (previous && isUnchanged(previous, file)) return previous;
 
-  // A DLNA relativePath is an identifier, which can include the size.
-  const path = source.mode === 'dlna' ? file.fileName : file.relativePath;
+  // A DLNA relativePath is an identifier, and a slash in a DLNA title separates no directories.
+  const path =
+    source.mode === 'dlna'
+      ? file.fileName.replaceAll('/', ' ')
+      : file.relativePath;
   const record: FilmRecord = {
     ...file,
     ...parseFilmPath(path),

@@ -31,7 +31,8 @@ const FAILURE_TEXTS: Record<
     'This address opens a web page or a single file, not a folder listing.',
   redirectedElsewhere:
     'This address forwards to a different server. Enter that server’s address instead.',
-  notMediaServer: 'There’s no DLNA media server at this address.',
+  notMediaServer:
+    'There’s no DLNA media server at this address. If you typed a name, try the server’s IP address.',
   pinnedContainerMissing:
     'The pinned folder is no longer on the server. Pin another folder.',
   filmMissing: 'This film is no longer on the server.',

@@ -16,10 +16,16 @@ export function formatBytes(byteCount: number): string {
   return `${Number(value.toFixed(fractionDigits))} ${BYTE_UNITS[unitIndex]}`;
 }
 
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** Formats (2000, 'film') as "2,000 films". */
 export function formatCount(count: number, singularNoun: string): string {
   const noun = count === 1 ? singularNoun : `${singularNoun}s`;
-  return `${count.toLocaleString('en-US')} ${noun}`;
+  return `${formatNumber(count)} ${noun}`;
 }
 
 /** Formats 117 as "1 h 57 min". */
@@ -39,7 +45,7 @@ export function formatTimeLeft(remainingSec: number): string {
 export function joinCaptionParts(
   parts: (string | number | undefined)[],
 ): string {
-  return parts.filter(part => part !== undefined && part !== '').join(' · ');
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function formatTitleWithYear(film: {

@@ -1,4 +1,5 @@
 import type { FilmUserData } from './filmUserData';
+import { formatPosition, formatTimeLeft } from './formatting';
 
 const WATCHED_FRACTION = 0.9;
 /** A film stopped earlier than this starts from the beginning next time. */
@@ -33,4 +34,14 @@ export function getPlayedFraction({
   durationSec,
 }: Pick<FilmUserData, 'positionSec' | 'durationSec'>): number {
   return durationSec ? Math.min(1, positionSec / durationSec) : 0;
+}
+
+/** Formats as "1 h 36 min left", or as "Stopped at 12:30" if the duration is unknown. */
+export function describeResumePosition({
+  positionSec = 0,
+  durationSec,
+}: FilmUserData): string {
+  return durationSec
+    ? formatTimeLeft(durationSec - positionSec)
+    : `Stopped at ${formatPosition(positionSec)}`;
 }

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FilmListName } from '@/domain/film';
+import type { DlnaContainer } from '@/services/dlna/types';
 
 export type TabParamList = {
   Library: undefined;
@@ -14,7 +15,8 @@ export type StackParamList = {
   /** Edits the source if `sourceId` is given. */
   AddHttpSource: { sourceId: string } | undefined;
   DlnaDiscovery: undefined;
-  Browse: { sourceId: string };
+  /** `path` lists the containers from the root, which it excludes, to the one shown. */
+  Browse: { sourceId: string; path?: DlnaContainer[] };
   /** A swipe moves through the list named `listName`. */
   FilmDetails: { filmId: string; listName: FilmListName };
   FixMatch: { filmId: string };

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, layout, opacities } from './tokens';
+import { colors, layout, opacities, spacing } from './tokens';
 
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -10,9 +10,22 @@ export const commonStyles = StyleSheet.create({
     maxWidth: layout.maxContentWidth,
     alignSelf: 'center',
   },
+  header: {
+    height: layout.headerHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
   secondaryText: { color: colors.textSecondary },
   centeredText: { textAlign: 'center' },
+  inputText: {
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   tabularFigures: { fontVariant: ['tabular-nums'] },
 });

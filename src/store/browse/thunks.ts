@@ -6,15 +6,17 @@ import type { DlnaListing } from '@/services/dlna/types';
 import { catalogChanged, type CatalogState } from '../catalog/slice';
 import { getRow } from '../catalog/table';
 import { locateSourceServer } from '../sources/locateSourceServer';
-import type { AppThunk, AsyncAppThunk } from '../types';
+import { selectSource } from '../sources/slice';
+import type { AppThunk, AsyncAppThunk, RootState } from '../types';
 import { browsedFilmsOpened } from './slice';
 
 export function browseContainer(
-  source: DlnaSource,
+  sourceId: string,
   containerId: string,
   signal: AbortSignal,
 ): AsyncAppThunk<DlnaListing> {
-  return async (dispatch, _getState, { dlnaClient }) => {
+  return async (dispatch, getState, { dlnaClient }) => {
+    const source = getDlnaSource(getState(), sourceId);
     const server = await dispatch(locateSourceServer(source, signal));
     return dlnaClient.browseContainer(server, containerId, signal);
   };
@@ -22,10 +24,11 @@ export function browseContainer(
 
 /** Turns `files` into films that live in memory only. Returns their ids in the same order. */
 export function openBrowsedFiles(
-  source: DlnaSource,
+  sourceId: string,
   files: ScannedFile[],
 ): AppThunk<string[]> {
   return (dispatch, getState) => {
+    const source = getDlnaSource(getState(), sourceId);
     const { catalog } = getState();
     const records = files.map(file => getBrowsedRecord(catalog, source, file));
     const filmIds = records.map(film => film.id);
@@ -56,4 +59,10 @@ function getBrowsedRecord(
     sameTitleRecord && sameTitleRecord.sizeBytes !== browsedFile.sizeBytes;
   const file = hasCollision ? addSizeToPath(browsedFile) : browsedFile;
   return createFilmRecord(source, file, findRecord(file), Date.now());
+}
+
+function getDlnaSource(state: RootState, sourceId: string): DlnaSource {
+  const source = selectSource(state, sourceId);
+  if (source?.mode === 'dlna') return source;
+  throw new Error(`Not a DLNA source: sourceId=${sourceId}`);
 }

@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { getFailure } from '@/domain/failure';
 import { createFilmItem } from '../playback/playbackItem';
 import { savePosition } from '../playback/savePosition';
+import { transferPlayback } from '../playback/session';
 import {
   selectCastSession,
   sessionEnded,
@@ -12,17 +13,39 @@ import { runCancellable } from '../runCancellable';
 import type { AsyncAppThunk } from '../types';
 import { castSaved, selectSavedCast } from './savedCastSlice';
 
-/** Restores the remote if the last receiver still plays its film. It never reloads the film. */
+/** Restores the remote after a launch or a screen lock. If the TV has moved on, the cast ends quietly. */
 export function rejoinCast(): AsyncAppThunk {
-  return async (dispatch, getState, { castService }) => {
-    const savedCast = selectSavedCast(getState());
+  return async (dispatch, getState) => {
     const session = selectCastSession(getState());
-    if (!savedCast || session?.state === 'connecting') return;
+    if (session?.state === 'connecting') return;
     if (session?.failure && session.failure.kind !== 'connectionLost') return;
 
+    const outcome = await dispatch(rejoinReceiver());
+    if (outcome === 'notPlaying') dispatch(sessionEnded());
+  };
+}
+
+/** Answers Reconnect after a lost connection. If the TV has stopped, the film is cast again. */
+export function reconnectCast(): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    const device = selectCastSession(getState())?.device;
+    dispatch(sessionUpdated({ state: 'connecting', failure: undefined }));
+    const outcome = await dispatch(rejoinReceiver());
+    if (outcome === 'notPlaying') await dispatch(transferPlayback(device));
+  };
+}
+
+type RejoinOutcome = 'rejoined' | 'notPlaying' | 'unknown';
+
+/** Takes over the status of the saved cast's receiver, without reloading the film. */
+function rejoinReceiver(): AsyncAppThunk<RejoinOutcome> {
+  return async (dispatch, getState, { castService }) => {
+    const savedCast = selectSavedCast(getState());
+    if (!savedCast) return 'unknown';
     const { device, filmId, streamUrl } = savedCast;
-    const item = session?.item ?? createFilmItem(getState(), filmId);
-    if (!item) return;
+    const item =
+      selectCastSession(getState())?.item ?? createFilmItem(getState(), filmId);
+    if (!item) return 'unknown';
 
     try {
       const status = await dispatch(
@@ -30,28 +53,28 @@ export function rejoinCast(): AsyncAppThunk {
           castService.rejoinSession(device, streamUrl),
         ),
       );
-      if (!status) {
-        dispatch(sessionEnded());
-        return;
-      }
+      if (!status) return 'notPlaying';
+
+      const hasStarted = status.positionSec > 0;
       dispatch(
         sessionStarted({
           ...status,
           item,
           device,
-          volume: status.volume ?? 1,
           isLoadRequested: true,
-          hasStarted: status.positionSec > 0,
+          hasStarted,
         }),
       );
       dispatch(castSaved(savedCast));
       dispatch(savePosition());
+      return 'rejoined';
     } catch (error) {
-      if (getFailure(error).kind === 'cancelled') return;
-      // After a relaunch there is no session, so the viewer sees nothing.
-      dispatch(
-        sessionUpdated({ state: 'error', failure: { kind: 'connectionLost' } }),
-      );
+      if (getFailure(error).kind !== 'cancelled') {
+        // After a launch there is no session to update, so the viewer sees nothing.
+        const failure = { kind: 'connectionLost' } as const;
+        dispatch(sessionUpdated({ state: 'error', failure }));
+      }
+      return 'unknown';
     }
   };
 }

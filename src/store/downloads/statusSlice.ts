@@ -12,12 +12,20 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
+interface SpaceShortage {
+  requiredBytes: number;
+  /** The free space less what the downloads already queued will take. */
+  availableBytes: number;
+}
+
 /** What changes too often, or too independently of the app, to be stored. */
 interface DownloadStatusState {
   progress?: DownloadProgress;
   /** The complete files in the downloads directory. */
   files: LocalFile[];
   freeBytes: number;
+  /** Why the last download was refused, until the viewer has seen it. */
+  spaceShortage?: SpaceShortage;
 }
 
 const initialState: DownloadStatusState = { files: [], freeBytes: 0 };
@@ -29,6 +37,12 @@ export const downloadStatusSlice = createSlice({
     downloadProgressed(state, action: PayloadAction<DownloadProgress>) {
       state.progress = action.payload;
     },
+    spaceShortageChanged(
+      state,
+      action: PayloadAction<SpaceShortage | undefined>,
+    ) {
+      state.spaceShortage = action.payload;
+    },
     localFilesListed(
       state,
       action: PayloadAction<{ files: LocalFile[]; freeBytes: number }>,
@@ -39,6 +53,7 @@ export const downloadStatusSlice = createSlice({
   selectors: {
     selectDownloadProgress: (state, downloadId: string | undefined) =>
       state.progress?.downloadId === downloadId ? state.progress : undefined,
+    selectSpaceShortage: state => state.spaceShortage,
     selectLocalFiles: state => state.files,
     selectFreeBytes: state => state.freeBytes,
     selectUsedBytes: state =>
@@ -46,10 +61,11 @@ export const downloadStatusSlice = createSlice({
   },
 });
 
-export const { downloadProgressed, localFilesListed } =
+export const { downloadProgressed, spaceShortageChanged, localFilesListed } =
   downloadStatusSlice.actions;
 export const {
   selectDownloadProgress,
+  selectSpaceShortage,
   selectLocalFiles,
   selectFreeBytes,
   selectUsedBytes,

@@ -15,25 +15,16 @@ import {
   selectOutstandingBytes,
 } from './selectors';
 import { downloadQueued, downloadRemoved } from './slice';
-import { localFilesListed } from './statusSlice';
+import { localFilesListed, spaceShortageChanged } from './statusSlice';
 
-export interface SpaceShortage {
-  requiredBytes: number;
-  /** The free space less what the downloads already queued will take. */
-  availableBytes: number;
-}
-
-/** Queues a download of the film, unless it has one. If space is short, it creates no record and says by how much. */
-export function requestDownload(
-  filmId: string,
-): AsyncAppThunk<SpaceShortage | undefined> {
+/** Queues a download of the film, unless it has one. If space is short, it creates no record. */
+export function requestDownload(filmId: string): AsyncAppThunk {
   return async dispatch => {
     try {
       const totalBytes = await dispatch(fetchFilmSize(filmId));
-      return dispatch(queueDownload(filmId, totalBytes ?? 0));
+      dispatch(queueDownload(filmId, totalBytes ?? 0));
     } catch (error) {
       dispatch(reportError(error));
-      return undefined;
     }
   };
 }
@@ -44,14 +35,11 @@ function fetchFilmSize(filmId: string): AsyncAppThunk<number | undefined> {
     mediaFileClient.fetchFileSize(await dispatch(resolveStream(filmId)));
 }
 
-function queueDownload(
-  filmId: string,
-  totalBytes: number,
-): AppThunk<SpaceShortage | undefined> {
+function queueDownload(filmId: string, totalBytes: number): AppThunk {
   return (dispatch, getState, { downloadFiles, createId }) => {
     const film = selectFilm(getState(), filmId);
     const existing = selectFilmDownload(getState(), filmId);
-    if (!film || (existing && existing.state !== 'failed')) return undefined;
+    if (!film || (existing && existing.state !== 'failed')) return;
 
     const requiredBytes = totalBytes + RESERVED_BYTES;
     const availableBytes = Math.max(
@@ -86,7 +74,6 @@ function queueDownload(
         posterUri,
       }),
     );
-    return undefined;
   };
 }
 

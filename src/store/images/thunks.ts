@@ -39,7 +39,7 @@ export function cacheImage(
   { isPrefetch }: { isPrefetch: boolean },
 ): AsyncAppThunk {
   return async (dispatch, getState, { imageFiles, createId }) => {
-    const localPath = createId();
+    const localPath = `${Date.now()}-${createId()}`;
     const bytes = await dispatch(
       runCancellable(imageCacheCleared.match, async signal => {
         const image = await dispatch(createRemoteFile(url));
@@ -67,8 +67,11 @@ export function evictImages(): AppThunk {
   };
 }
 
-/** Drops the entries whose file the system purged, and the files whose entry was never stored. */
-export function reconcileImageFiles(): AppThunk {
+/**
+ * Drops the entries whose file the system purged, and the files from before
+ * `launchedAt` whose entry was never stored. A file's name starts with its time.
+ */
+export function reconcileImageFiles(launchedAt: number): AppThunk {
   return (dispatch, getState, { imageFiles }) => {
     const unlistedPaths = new Set(imageFiles.listFileNames());
     const purgedUrls: string[] = [];
@@ -77,7 +80,10 @@ export function reconcileImageFiles(): AppThunk {
       unlistedPaths.delete(localPath);
     }
     dispatch(catalogChanged({ images: createDeletions(purgedUrls) }));
-    for (const localPath of unlistedPaths) imageFiles.deleteFile(localPath);
+    for (const localPath of unlistedPaths) {
+      if (parseInt(localPath, 10) < launchedAt)
+        imageFiles.deleteFile(localPath);
+    }
   };
 }
 

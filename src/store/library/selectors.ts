@@ -99,6 +99,14 @@ export const selectDecades = createAppSelector(
   listDecades,
 );
 
+/** Whether most films have no cover. A library with its own artwork needs no movie database key. */
+export const selectLacksCovers = createAppSelector(
+  [selectEntriesByTitle],
+  entries =>
+    entries.filter(entry => entry.metadata.posterUri).length <
+    entries.length / 2,
+);
+
 export function selectFilmCount(state: RootState): number {
   return selectLibraryRecords(state).length;
 }

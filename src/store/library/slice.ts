@@ -2,6 +2,8 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { LibraryFilters } from '@/domain/libraryFilters';
 import { sourceActivated, sourceRemoved } from '../sources/slice';
 
+type FilterName = keyof LibraryFilters;
+
 interface LibraryState {
   query: string;
   filters: LibraryFilters;
@@ -16,8 +18,17 @@ export const librarySlice = createSlice({
     queryChanged(state, action: PayloadAction<string>) {
       state.query = action.payload;
     },
-    filtersChanged(state, action: PayloadAction<LibraryFilters>) {
-      Object.assign(state.filters, action.payload);
+    /** Sets the filter `name` to `value`, or clears it if it has that value. */
+    filterToggled(
+      state,
+      action: PayloadAction<{
+        name: FilterName;
+        value: LibraryFilters[FilterName];
+      }>,
+    ) {
+      const { name, value } = action.payload;
+      const newValue = state.filters[name] === value ? undefined : value;
+      Object.assign(state.filters, { [name]: newValue });
     },
     filtersCleared(state) {
       state.filters = {};
@@ -37,7 +48,7 @@ export const librarySlice = createSlice({
   },
 });
 
-export const { queryChanged, filtersChanged, filtersCleared, searchReset } =
+export const { queryChanged, filterToggled, filtersCleared, searchReset } =
   librarySlice.actions;
 export const { selectQuery, selectFilters, selectHasFilters } =
   librarySlice.selectors;

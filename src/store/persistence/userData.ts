@@ -60,6 +60,6 @@ export async function readUserData(
 }
 
 /** Makes the next launch a first launch. Only the viewer's confirmed choice may lead here. */
-export function deleteUserData(storage: KeyValueStorage): Promise<void> {
+export function resetUserData(storage: KeyValueStorage): Promise<void> {
   return storage.removeItem(KEY_PREFIX + USER_DATA_KEY);
 }

@@ -11,6 +11,8 @@ import {
 
 export const SKIP_SEC = 30;
 
+export type SkipDirection = 'back' | 'forward';
+
 type SessionChanges = Partial<PlaybackSession>;
 
 export function togglePlayback(): AsyncAppThunk {
@@ -49,14 +51,16 @@ export function seekToPosition(requestedSec: number): AsyncAppThunk {
 }
 
 /** Skips from the last requested position, so repeated skips add up. */
-export function skipPlayback(offsetSec: number): AsyncAppThunk {
+export function skipPlayback(direction: SkipDirection): AsyncAppThunk {
+  const offsetSec = direction === 'back' ? -SKIP_SEC : SKIP_SEC;
   return (dispatch, getState) => {
     const { positionSec = 0 } = selectSession(getState()) ?? {};
     return dispatch(seekToPosition(positionSec + offsetSec));
   };
 }
 
-export function setVolume(volume: number): AsyncAppThunk {
+export function setVolume(requestedVolume: number): AsyncAppThunk {
+  const volume = Math.max(0, Math.min(requestedVolume, 1));
   return (dispatch, getState) =>
     dispatch(
       sendCommand({

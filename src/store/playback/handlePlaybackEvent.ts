@@ -34,15 +34,7 @@ export function handlePlaybackEvent(
         dispatch(sessionUpdated({ state: event.state }));
         break;
       case 'progress':
-        if (!isPositionCurrent(session, event.positionSec)) break;
-        dispatch(
-          sessionUpdated({
-            positionSec: event.positionSec,
-            durationSec: event.durationSec ?? session.durationSec,
-            hasStarted: true,
-            seekRequestedAt: undefined,
-          }),
-        );
+        dispatch(sessionUpdated(getProgressChanges(session, event)));
         break;
       case 'volume':
         if (isRecent(session.volumeRequestedAt, VOLUME_SETTLE_MS)) break;
@@ -59,6 +51,22 @@ export function handlePlaybackEvent(
         dispatch(sessionUpdated({ state: 'error', failure: event.failure }));
         break;
     }
+  };
+}
+
+function getProgressChanges(
+  session: PlaybackSession,
+  {
+    positionSec,
+    durationSec = session.durationSec,
+  }: Extract<PlaybackEvent, { type: 'progress' }>,
+): Partial<PlaybackSession> {
+  if (!isPositionCurrent(session, positionSec)) return { durationSec };
+  return {
+    positionSec,
+    durationSec,
+    hasStarted: true,
+    seekRequestedAt: undefined,
   };
 }
 

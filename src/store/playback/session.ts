@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { CastDevice } from '@/domain/cast';
-import { getFailure } from '@/domain/failure';
+import { getFailure, ServiceError } from '@/domain/failure';
 import { throwIfAborted } from '@/services/cancellation';
 import type { RemoteFile } from '@/services/http/types';
 import { castSaved } from '../cast/savedCastSlice';
@@ -9,7 +9,7 @@ import { runCancellable } from '../runCancellable';
 import { resolveStream } from '../stream/thunks';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { getController } from './getController';
-import { createFilmItem } from './playbackItem';
+import { createFileItem, createFilmItem } from './playbackItem';
 import { savePosition } from './savePosition';
 import {
   type PlaybackItem,
@@ -43,6 +43,10 @@ export function playFilm(
   };
 }
 
+export function playKeptFile(localPath: string): AsyncAppThunk {
+  return startSession(createFileItem(localPath), 0);
+}
+
 /** Continues the current film at the same second on `device`, or on this device without one. */
 export function transferPlayback(device?: CastDevice): AsyncAppThunk {
   return async (dispatch, getState) => {
@@ -54,7 +58,7 @@ export function transferPlayback(device?: CastDevice): AsyncAppThunk {
 }
 
 /** Replaces the current session. A failure becomes the new session's error state. */
-export function startSession(
+function startSession(
   item: PlaybackItem,
   positionSec: number,
   device?: CastDevice,
@@ -65,7 +69,6 @@ export function startSession(
       device,
       state: 'connecting',
       positionSec,
-      volume: 1,
       isLoadRequested: false,
       hasStarted: false,
     };
@@ -100,6 +103,10 @@ function loadSession(
   signal: AbortSignal,
 ): AsyncAppThunk {
   return async (dispatch, _getState, { castService, videoPlayer }) => {
+    if (!device && !videoPlayer.canPlayMimeType(item.mimeType)) {
+      const message = `Unsupported format: mimeType=${item.mimeType}`;
+      throw new ServiceError({ kind: 'unsupportedFormat' }, message);
+    }
     const file = await dispatch(resolveItemFile(item, device, signal));
     throwIfAborted(signal);
     const media = {
@@ -140,6 +147,12 @@ export function stopPlayback(): AppThunk {
     dispatch(savePosition());
     dispatch(sessionEnded());
     dispatch(stopController(session));
+  };
+}
+
+export function stopLocalPlayback(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectSession(getState())?.device) dispatch(stopPlayback());
   };
 }
 

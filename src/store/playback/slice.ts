@@ -24,7 +24,8 @@ export interface PlaybackSession {
   failure?: Failure;
   positionSec: number;
   durationSec?: number;
-  volume: number;
+  /** From 0 to 1. Absent until the player reports it. */
+  volume?: number;
   /** Until the player has been given this item, its events describe the previous one. */
   isLoadRequested: boolean;
   /** Whether the player has reported a position. Until it has, none is saved. */

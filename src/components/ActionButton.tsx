@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { commonStyles } from '@/theme/commonStyles';
+import { colors, iconSizes, layout, radii, spacing } from '@/theme/tokens';
+
+export interface Action {
+  label: string;
+  icon?: string;
+  onPress: () => void;
+}
+
+interface ActionButtonProps extends Action {
+  isPrimary?: boolean;
+  isBusy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Unlike Paper's Button, this one wraps its label at large text sizes. */
+export function ActionButton({
+  label,
+  icon,
+  onPress,
+  isPrimary = false,
+  isBusy = false,
+  disabled = false,
+  style,
+}: ActionButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        isPrimary && styles.primary,
+        pressed && commonStyles.pressed,
+        disabled && commonStyles.disabled,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator size={iconSizes.sm} color={colors.text} />}
+      {!isBusy && <Icon source={icon} size={iconSizes.md} />}
+      <Text variant="labelLarge" style={styles.label}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: layout.controlHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.raised,
+  },
+  primary: { backgroundColor: colors.accent },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

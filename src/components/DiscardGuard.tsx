@@ -1,0 +1,38 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { ConfirmSheet } from './ConfirmSheet';
+
+/** Asks before going back from a form that has unsaved changes. */
+export function DiscardGuard({
+  hasChanges,
+}: {
+  hasChanges: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    // A form leaves with POP_TO once it has saved.
+    if (action.type === 'POP_TO') {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmSheet
+      title="Discard what you typed?"
+      message="It hasn’t been saved yet."
+      actions={[
+        { label: 'Discard', onPress: () => navigation.dispatch(blockedAction) },
+      ]}
+      onDismiss={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+import { colors } from '@/theme/tokens';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function Toggle({ label, ...props }: ToggleProps): ReactNode {
+  return (
+    <Switch
+      accessibilityLabel={label}
+      color={colors.text}
+      thumbColor={colors.text}
+      trackColor={{ false: colors.track, true: colors.accent }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusView } from './StatusView';
+
+export function UnpinnedOfflineView(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <StatusView
+      icon="cloud-off-outline"
+      title="Offline – pin a folder to keep it available."
+      message="You can browse this server again once you’re back on your home network."
+      actions={[
+        {
+          label: 'Open Downloads',
+          icon: 'download',
+          onPress: () =>
+            navigation.navigate('Tabs', { screen: 'Downloads' }, { pop: true }),
+        },
+      ]}
+    />
+  );
+}

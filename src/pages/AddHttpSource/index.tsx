@@ -1,0 +1,124 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { ActionBar } from '@/components/ActionBar';
+import { ActionButton } from '@/components/ActionButton';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { Page } from '@/components/Page';
+import { PageContent } from '@/components/PageContent';
+import { StackHeader } from '@/components/StackHeader';
+import type { ScannedFile } from '@/domain/film';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { type RequestState, useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/hooks/useServices';
+import type { PageProps } from '@/router/routes';
+import { selectSource } from '@/store/sources/slice';
+import { saveHttpSource } from '@/store/sources/thunks';
+import { SourceFields } from './SourceFields';
+import { FailureNotice, TestNotice } from './TestNotice';
+import { type FormValues, useSourceForm } from './useSourceForm';
+
+export function AddHttpSourcePage({
+  route,
+  navigation,
+}: PageProps<'AddHttpSource'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { httpDirectoryClient } = useServices();
+  const source = useAppSelector(state =>
+    selectSource(state, route.params?.sourceId),
+  );
+  const form = useSourceForm(source?.mode === 'http' ? source : undefined);
+  const test = useRequest<ScannedFile[]>();
+  const save = useRequest<string>();
+  const [needsCredentials, setNeedsCredentials] = useState(false);
+  const hasCredentials = !!(form.values.username || form.values.password);
+
+  function resetRequests(): void {
+    test.resetRequest();
+    save.resetRequest();
+  }
+
+  function handleChange(changes: Partial<FormValues>): void {
+    form.updateValues(changes);
+    // The credential fields stay while the viewer empties them.
+    if (hasCredentials) setNeedsCredentials(true);
+    // The name has no bearing on a test's result.
+    if (changes.name === undefined) resetRequests();
+  }
+
+  function handleOutcome(outcome: RequestState<unknown>): void {
+    if (
+      outcome.status === 'failed' &&
+      outcome.failure.kind === 'unauthorized'
+    ) {
+      setNeedsCredentials(true);
+    }
+  }
+
+  async function testSource(): Promise<void> {
+    const input = form.validateForm();
+    if (!input) return;
+    Keyboard.dismiss();
+    resetRequests();
+    handleOutcome(
+      await test.startRequest(signal =>
+        httpDirectoryClient.scanDirectory({ ...input, signal }),
+      ),
+    );
+  }
+
+  async function saveSource({ skipCheck = false } = {}): Promise<void> {
+    const input = form.validateForm();
+    if (!input) return;
+    Keyboard.dismiss();
+    resetRequests();
+    const outcome = await save.startRequest(async signal => {
+      if (!skipCheck) {
+        await httpDirectoryClient.checkDirectory({ ...input, signal });
+      }
+      return dispatch(saveHttpSource(input, source?.id));
+    });
+    handleOutcome(outcome);
+    if (outcome.status === 'succeeded') {
+      navigation.popTo('Tabs', { screen: 'Library' });
+    }
+  }
+
+  return (
+    <Page>
+      <StackHeader title={source ? 'Edit HTTP folder' : 'Add HTTP folder'} />
+      <PageContent>
+        <SourceFields
+          values={form.values}
+          addressError={form.addressError}
+          showsCredentials={needsCredentials || hasCredentials}
+          onChange={handleChange}
+        >
+          <TestNotice request={test.request} hasCredentials={hasCredentials} />
+          {save.request.status === 'failed' && (
+            <FailureNotice
+              failure={save.request.failure}
+              hasCredentials={hasCredentials}
+              onSaveAnyway={() => saveSource({ skipCheck: true })}
+            />
+          )}
+        </SourceFields>
+      </PageContent>
+      <ActionBar>
+        <ActionButton label="Test" onPress={testSource} style={styles.test} />
+        <ActionButton
+          label="Save"
+          isPrimary
+          isBusy={save.request.status === 'pending'}
+          onPress={saveSource}
+          style={styles.save}
+        />
+      </ActionBar>
+      <DiscardGuard hasChanges={form.isEdited} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  test: { flex: 2 },
+  save: { flex: 3 },
+});

@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { describeFailure } from '@/domain/describeFailure';
+import { parseSourceAddress } from '@/domain/parseSourceAddress';
+import type { HttpSource } from '@/domain/source';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { reportError } from '@/store/snackbar/thunks';
+import { readCredentials } from '@/store/sources/credentials';
+import { selectHttpSourceByUrl } from '@/store/sources/slice';
+import type { HttpSourceInput } from '@/store/sources/thunks';
+
+export interface FormValues {
+  address: string;
+  name: string;
+  includeSubdirectories: boolean;
+  username: string;
+  password: string;
+}
+
+export interface SourceForm {
+  values: FormValues;
+  isEdited: boolean;
+  addressError?: string;
+  updateValues: (changes: Partial<FormValues>) => void;
+  /** Returns the form as a source, or sets `addressError` and returns undefined. */
+  validateForm: () => HttpSourceInput | undefined;
+}
+
+export function useSourceForm(
+  editedSource: HttpSource | undefined,
+): SourceForm {
+  const dispatch = useAppDispatch();
+  const [values, setValues] = useState<FormValues>({
+    address: editedSource?.baseUrl ?? '',
+    name: editedSource?.name ?? '',
+    includeSubdirectories: editedSource?.includeSubdirectories ?? true,
+    username: '',
+    password: '',
+  });
+  const [isEdited, setIsEdited] = useState(false);
+  const [addressError, setAddressError] = useState<string>();
+  const address = parseSourceAddress(values.address);
+  const duplicate = useAppSelector(state =>
+    selectHttpSourceByUrl(state, address?.baseUrl),
+  );
+
+  useEffect(() => {
+    if (!editedSource?.hasCredentials) return;
+    dispatch(readCredentials(editedSource)).then(
+      credentials => setValues(current => ({ ...current, ...credentials })),
+      error => dispatch(reportError(error)),
+    );
+  }, [dispatch, editedSource]);
+
+  function updateValues(changes: Partial<FormValues>): void {
+    setValues(current => ({ ...current, ...changes }));
+    setIsEdited(true);
+    setAddressError(undefined);
+  }
+
+  function validateForm(): HttpSourceInput | undefined {
+    if (!address) {
+      setAddressError(describeInvalidAddress(values.address));
+      return undefined;
+    }
+    if (editedSource && duplicate && duplicate.id !== editedSource.id) {
+      setAddressError(`${duplicate.name} already has this address.`);
+      return undefined;
+    }
+
+    // Credentials pasted into the address move to their own fields.
+    const { baseUrl } = address;
+    const cleanValues = { ...values, ...address.credentials, address: baseUrl };
+    setValues(cleanValues);
+    const { name, includeSubdirectories, username, password } = cleanValues;
+    const credentials =
+      username || password
+        ? { username: username.trim(), password }
+        : undefined;
+    return { name, baseUrl, includeSubdirectories, credentials };
+  }
+
+  return { values, isEdited, addressError, updateValues, validateForm };
+}
+
+function describeInvalidAddress(address: string): string {
+  return /^\s*https?:\/\//i.test(address)
+    ? 'The server’s name or port in this address isn’t valid.'
+    : describeFailure({ kind: 'invalidUrl' });
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useServices } from '@/hooks/useServices';
+import { commonStyles } from '@/theme/commonStyles';
+import { FilmSummary } from './FilmSummary';
+import { fitWindow, moveWindow, type PagerWindow } from './pagerWindow';
+
+interface FilmPagerProps {
+  filmIds: string[];
+  filmIndex: number;
+  onFilmSelected: (filmId: string) => void;
+}
+
+/** Mounts the current film and its two neighbours. The other slots are empty views. */
+export function FilmPager({
+  filmIds,
+  filmIndex,
+  onFilmSelected,
+}: FilmPagerProps): ReactNode {
+  const { Pager } = useServices().components;
+  const [storedWindow, setStoredWindow] = useState<PagerWindow>();
+  const window = fitWindow(storedWindow, filmIndex, filmIds.length);
+  if (window !== storedWindow) setStoredWindow(window);
+
+  function handlePageSelected(slotIndex: number): void {
+    const offset = slotIndex - window.beforeCount;
+    const filmId = filmIds[filmIndex + offset];
+    if (offset === 0 || !filmId) return;
+    setStoredWindow(moveWindow(window, offset));
+    onFilmSelected(filmId);
+  }
+
+  const slotCount = window.beforeCount + 1 + window.afterCount;
+  return (
+    <Pager
+      key={window.generation}
+      initialPage={window.beforeCount}
+      onPageSelected={handlePageSelected}
+    >
+      {Array.from({ length: slotCount }, (_, slotIndex) => {
+        const offset = slotIndex - window.beforeCount;
+        const filmId = filmIds[filmIndex + offset];
+        return (
+          <View
+            key={slotIndex}
+            collapsable={false}
+            aria-hidden={offset !== 0}
+            style={commonStyles.fill}
+          >
+            {Math.abs(offset) <= 1 && filmId !== undefined && (
+              <FilmSummary key={filmId} filmId={filmId} />
+            )}
+          </View>
+        );
+      })}
+    </Pager>
+  );
+}

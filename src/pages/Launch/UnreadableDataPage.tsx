@@ -1,0 +1,40 @@
+import { type ReactNode, useState } from 'react';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Page } from '@/components/Page';
+import { PageContent } from '@/components/PageContent';
+import { StatusView } from '@/components/StatusView';
+
+interface UnreadableDataPageProps {
+  onRetry: () => void;
+  onReset: () => void;
+}
+
+export function UnreadableDataPage({
+  onRetry,
+  onReset,
+}: UnreadableDataPageProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Page>
+      <PageContent>
+        <StatusView
+          icon="database-alert-outline"
+          title="Your library couldn’t be opened"
+          message="Nothing has been changed or deleted. Try again, and if that doesn’t help, restart this device or update Reelbeam."
+          actions={[
+            { label: 'Retry', icon: 'refresh', onPress: onRetry },
+            { label: 'Start afresh', onPress: () => setIsConfirming(true) },
+          ]}
+        />
+      </PageContent>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Start afresh?"
+          message="This erases your sources, highlights, fixed matches and watch history for good. Films copied to this device are kept."
+          actions={[{ label: 'Erase and start afresh', onPress: onReset }]}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,88 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+  type ViewToken,
+} from '@shopify/flash-list';
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+} from 'react';
+import { RefreshControl } from 'react-native';
+import type { Source } from '@/domain/source';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { selectVisibleFilmIds } from '@/store/library/selectors';
+import { priorityFilmsChanged } from '@/store/lookup/slice';
+import { rescanSource } from '@/store/scan/thunks';
+import { colors, spacing } from '@/theme/tokens';
+import { EmptyGrid } from './EmptyGrid';
+import { FilmCard } from './FilmCard';
+import { GridHeader } from './GridHeader';
+import { GRID_INSET, useColumnCount } from './gridLayout';
+
+const renderCard: ListRenderItem<string> = ({ item }) => (
+  <FilmCard filmId={item} />
+);
+
+function getFilmKey(filmId: string): string {
+  return filmId;
+}
+
+export function FilmGrid({ source }: { source: Source }): ReactNode {
+  const dispatch = useAppDispatch();
+  // Deferred, so that a keystroke appears in the search field before the grid follows.
+  const filmIds = useDeferredValue(useAppSelector(selectVisibleFilmIds));
+  const columnCount = useColumnCount();
+  const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
+
+  const prioritizeViewableFilms = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
+      dispatch(priorityFilmsChanged(viewableItems.map(token => token.item)));
+    },
+    [dispatch],
+  );
+
+  async function refreshFilms(): Promise<void> {
+    setIsRefreshing(true);
+    await dispatch(rescanSource(source.id));
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={filmIds}
+      renderItem={renderCard}
+      keyExtractor={getFilmKey}
+      numColumns={columnCount}
+      ListHeaderComponent={<GridHeader source={source} />}
+      ListEmptyComponent={<EmptyGrid source={source} />}
+      onViewableItemsChanged={prioritizeViewableFilms}
+      // Following a card to its new index would scroll the search field away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshFilms}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.raised}
+        />
+      }
+      contentContainerStyle={{
+        paddingHorizontal: GRID_INSET,
+        paddingBottom: bottomInset + spacing.xs,
+      }}
+    />
+  );
+}
