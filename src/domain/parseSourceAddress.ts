@@ -27,10 +27,17 @@ export function parseSourceAddress(text: string): SourceAddress | undefined {
   );
   if (!url) return undefined;
 
-  const baseUrl = url.origin + `${url.pathname}/`.replace(/\/+/g, '/');
+  const baseUrl = url.origin + normalizeDirectoryPath(url.pathname);
   return userInfo
     ? { baseUrl, credentials: parseUserInfo(userInfo) }
     : { baseUrl };
+}
+
+/** One directory gets one spelling, so that a source added twice is recognised. */
+function normalizeDirectoryPath(path: string): string {
+  return `${path}/`
+    .replace(/\/+/g, '/')
+    .replace(/%../g, encodedByte => encodedByte.toUpperCase());
 }
 
 function parseUserInfo(userInfo: string): Credentials {

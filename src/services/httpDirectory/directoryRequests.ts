@@ -46,12 +46,10 @@ export async function fetchSubdirectoryHtml(
   context: RequestContext,
   url: string,
 ): Promise<string | undefined> {
-  const response = await requestListing(context, url);
-  const html = getBodyIfAvailable(response);
-  return isSameLocation(response.finalUrl, url) ? html : undefined;
+  return getBodyIfAvailable(await requestListing(context, url), url);
 }
 
-/** Resolves with undefined if the file is permanently unavailable or over the size limit. */
+/** Resolves with undefined if the file is permanently unavailable, redirects elsewhere or is over the size limit. */
 export async function fetchNfoBytes(
   { httpClient, headers, signal }: RequestContext,
   url: string,
@@ -64,7 +62,7 @@ export async function fetchNfoBytes(
       limitName: 'nfoBytes',
       signal,
     });
-    return getBodyIfAvailable(response);
+    return getBodyIfAvailable(response, url);
   } catch (error) {
     if (getFailure(error).kind === 'limitExceeded') return undefined;
     throw error;
@@ -74,10 +72,14 @@ export async function fetchNfoBytes(
 /** Throws on a transient error, since skipping it would remove films or details that still exist. */
 function getBodyIfAvailable<Body>(
   response: HttpResponse<Body>,
+  requestedUrl: string,
 ): Body | undefined {
   const { status } = response;
   const isClientError = status >= 400 && status <= 499;
   if (isClientError && !TRANSIENT_STATUSES.includes(status)) return undefined;
   assertSuccessStatus(response);
-  return response.body;
+  // The phone always follows a redirect, and its target can lie outside the source.
+  return isSameLocation(response.finalUrl, requestedUrl)
+    ? response.body
+    : undefined;
 }

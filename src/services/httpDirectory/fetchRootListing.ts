@@ -56,7 +56,11 @@ async function fetchEntries(
   }
   assertSuccessStatus(response);
 
-  const entries = await parseListing(response.body, directoryUrl.href);
+  const entries = await parseListing(
+    response.body,
+    directoryUrl.href,
+    context.signal,
+  );
   if (!entries) throw createNotListingError(baseUrl);
   return entries;
 }

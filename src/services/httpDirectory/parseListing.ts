@@ -31,8 +31,9 @@ const PARENT_LINK_TEXT = /^\.\.\/?$|parent directory/i;
 export async function parseListing(
   html: string,
   directoryUrl: string,
+  signal?: AbortSignal,
 ): Promise<DirectoryEntry[] | undefined> {
-  const page = await parsePage(html);
+  const page = await parsePage(html, signal);
   const entriesByUrl = new Map<string, DirectoryEntry>();
   for (const { href, sizeText } of page.links) {
     const entry = resolveHref(href, directoryUrl);
@@ -67,11 +68,11 @@ function parseSize(sizeText = ''): number | undefined {
 }
 
 /** Yields between chunks, so that a listing of several megabytes does not freeze the screen. */
-async function parsePage(html: string): Promise<Page> {
+async function parsePage(html: string, signal?: AbortSignal): Promise<Page> {
   const page: Page = { title: '', links: [], hasPasswordField: false };
   const parser = createPageParser(page);
   for (let offset = 0; offset < html.length; offset += CHUNK_CHARACTER_COUNT) {
-    if (offset > 0) await waitForDelay(0);
+    if (offset > 0) await waitForDelay(0, signal);
     parser.write(html.slice(offset, offset + CHUNK_CHARACTER_COUNT));
   }
   parser.end();

@@ -123,7 +123,7 @@ async function scanSubdirectory(
   const html = await enqueueRequest(scan, LISTING_PRIORITY, () =>
     fetchSubdirectoryHtml(scan.context, url),
   );
-  const entries = html && (await parseListing(html, url));
+  const entries = html && (await parseListing(html, url, scan.context.signal));
   return entries ? scanEntries(scan, directory, entries) : [];
 }
 
