@@ -7,6 +7,7 @@ import { ServiceError } from '@/domain/failure';
 import { rejectOnAbort, throwIfAborted } from '@/services/cancellation';
 import { LOAD_TIMEOUT_MS } from '@/services/cast/timeouts';
 import type { PlaybackMedia } from '@/services/playback/types';
+import { escapeUrl } from '../escapeUrl';
 import { rejectOnTimeout } from './foregroundTimeout';
 import { getFilmState } from './mediaStatus';
 
@@ -50,15 +51,14 @@ function createLoadRequest(media: PlaybackMedia): MediaLoadRequest {
     startTime: media.startPositionSec,
     mediaInfo: {
       contentId: url,
-      // NSURL requires percent-encoding.
-      contentUrl: new URL(url).href,
+      contentUrl: escapeUrl(url),
       contentType: media.mimeType,
       streamType: MediaStreamType.BUFFERED,
       metadata: {
         type: 'movie',
         title,
         ...(year ? { subtitle: String(year) } : {}),
-        ...(posterUrl ? { images: [{ url: posterUrl }] } : {}),
+        ...(posterUrl ? { images: [{ url: escapeUrl(posterUrl) }] } : {}),
       },
     },
   };

@@ -4,7 +4,7 @@ import { throwIfAborted } from '../cancellation';
 import type { HttpClient } from '../http/types';
 import { fetchDevices, findService } from '../upnp/deviceDescription';
 import { discoverDevices } from '../upnp/discoverDevices';
-import { runInAbortScope } from '../upnp/runInAbortScope';
+import { runInAbortScope } from '../runInAbortScope';
 import type { UpnpDevice, UpnpTransport } from '../upnp/types';
 import {
   QUERY_TIMEOUT_MS,
