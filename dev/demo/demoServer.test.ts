@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { registerCleanup } from '@test/support/cleanup';
-import { DEMO_FILE_PATHS } from './demoFilms';
+import { DEMO_FILE_PATHS, DEMO_FILMS } from './demoFilms';
 import { startDemoServer } from './demoServer';
 
 const CLIP_SIZE_BYTES = statSync(path.join(__dirname, 'assets/clip.mp4')).size;
@@ -81,6 +81,16 @@ describe('files', () => {
 
     expect(response.status).toBe(206);
     expect(await response.text()).toBe('ftyp');
+  });
+
+  test.each(['poster', 'backdrop'])('every film has a %s', async suffix => {
+    const responses = await Promise.all(
+      DEMO_FILMS.map(({ slug }) =>
+        fetchPath(`/artwork/${slug}-${suffix}.jpg`, { method: 'HEAD' }),
+      ),
+    );
+
+    expect(responses.filter(({ ok }) => !ok).map(({ url }) => url)).toEqual([]);
   });
 
   test.each([
