@@ -1,4 +1,4 @@
-import { ServiceError } from '@/domain/failure';
+import { getFailure, ServiceError } from '@/domain/failure';
 import { assertSuccessStatus } from '../http/assertSuccessStatus';
 import type { HttpClient, HttpRequest, HttpResponse } from '../http/types';
 import type { UpnpService } from './types';
@@ -12,6 +12,8 @@ import {
   parseXml,
   type XmlElement,
 } from './xml';
+
+const MAX_ATTEMPT_COUNT = 6;
 
 /** Devices require the arguments in the order of the service's specification. */
 export type ActionArguments = Record<string, string | number>;
@@ -36,7 +38,7 @@ export function getFaultCode(error: unknown): number | undefined {
   return error instanceof UpnpFaultError ? error.errorCode : undefined;
 }
 
-/** Calls one action of `service`. A SOAP fault rejects with `serverError`; see `getFaultCode`. */
+/** Calls an idempotent action of `service`. A SOAP fault rejects with `serverError`; see `getFaultCode`. */
 export async function invokeAction(
   httpClient: HttpClient,
   { serviceType, controlUrl }: UpnpService,
@@ -44,7 +46,7 @@ export async function invokeAction(
   actionArguments: ActionArguments,
   options: Pick<HttpRequest, 'timeoutMs' | 'signal' | 'limitName'>,
 ): Promise<ActionResult> {
-  const response = await httpClient.requestText({
+  const response = await requestWithRetries(httpClient, {
     ...options,
     url: controlUrl,
     method: 'POST',
@@ -57,6 +59,26 @@ export async function invokeAction(
     body: formatEnvelope(serviceType, actionName, actionArguments),
   });
   return parseActionResponse(response, actionName);
+}
+
+/**
+ * Some HTTP stacks reuse a connection despite `Connection: close`, and each of
+ * several concurrent calls can leave a closed one. All attempts share `timeoutMs`.
+ */
+async function requestWithRetries(
+  httpClient: HttpClient,
+  request: HttpRequest,
+): Promise<HttpResponse<string>> {
+  const deadline = Date.now() + request.timeoutMs;
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      const timeoutMs = Math.max(0, deadline - Date.now());
+      return await httpClient.requestText({ ...request, timeoutMs });
+    } catch (error) {
+      const isRetryable = getFailure(error).kind === 'unreachable';
+      if (!isRetryable || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    }
+  }
 }
 
 function formatEnvelope(
