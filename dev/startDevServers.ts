@@ -14,6 +14,7 @@ import { startDemoServer } from './demo/demoServer';
 const EXPO_PORT = 8081;
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const WILDCARD_ADDRESS = '0.0.0.0';
+const PARENT_POLL_INTERVAL_MS = 500;
 
 interface DevOptions {
   lan?: boolean;
@@ -78,7 +79,18 @@ function startExpo({ lan, scenario }: DevOptions): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => expoProcess.kill(signal));
   }
+  watchParentExit(() => expoProcess.kill());
   expoProcess.on('exit', exitCode => process.exit(exitCode ?? 1));
+}
+
+/** npm forwards SIGTERM only to its script shell, and dash exits without forwarding it. */
+function watchParentExit(onExit: () => void): void {
+  const initialParentId = process.ppid;
+  const timer = setInterval(() => {
+    if (process.ppid === initialParentId) return;
+    clearInterval(timer);
+    onExit();
+  }, PARENT_POLL_INTERVAL_MS);
 }
 
 startDevServers().catch((error: Error) => {
