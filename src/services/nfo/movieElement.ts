@@ -17,8 +17,12 @@ export interface XmlElement {
   children: Map<string, XmlElement[]>;
 }
 
+// Such an element cannot be malformed, and the validator is slow without a JIT.
+const PLAIN_TEXT_ELEMENT = /<([a-z]+)>[^<&]*<\/\1>\s*/g;
+
+// The `$` alternatives keep the search linear when a terminator is missing.
 const COMMENT_OR_ELEMENT =
-  /<!--[^]*?-->|<([^\s/<>!?]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?(?:<\/\1\s*>|$))/g;
+  /<!--[^]*?(?:-->|$)|<([^\s/<>!?]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?(?:<\/\1\s*>|$))/g;
 
 const parser = new XMLParser({
   // Keeps the word order of a plot that contains markup.
@@ -40,7 +44,8 @@ export function parseMovieElement(
   tagNames: Set<string>,
 ): XmlElement | undefined {
   // The parser alone returns partial data for most malformed input.
-  if (XMLValidator.validate(xml) !== true) return undefined;
+  const validation = XMLValidator.validate(xml.replace(PLAIN_TEXT_ELEMENT, ''));
+  if (validation !== true) return undefined;
   try {
     return createElement(parser.parse(selectChildren(xml, tagNames)));
   } catch {

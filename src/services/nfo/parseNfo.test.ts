@@ -89,6 +89,10 @@ test.each([
     `<movie><plot>${'<i>'.repeat(5000)}${'</i>'.repeat(5000)}</plot></movie>`,
   ],
   ['1 MB of start tags', '<movie>'.repeat(140_000)],
+  [
+    '1 MB of unclosed comments',
+    `<movie><![CDATA[${'<!--'.repeat(240_000)}]]></movie>`,
+  ],
 ])('ignores %s', (_, text) => {
   expect(parseText(text)).toBeUndefined();
 });
