@@ -146,6 +146,20 @@ test.each([
   },
 );
 
+test.each(['nginx', 'Caddy'])(
+  '%s gives a symbolic link the size of its target',
+  async serverName => {
+    const documentRoot = createTemporaryDirectory({ target: 'x'.repeat(1000) });
+    symlinkSync('target', join(documentRoot, 'a.mp4'));
+
+    const [file] = await scanAddress(
+      await WEB_SERVERS[serverName](documentRoot),
+    );
+
+    expect(file.sizeBytes).toBe(1000);
+  },
+);
+
 describe('nginx with Basic authentication', () => {
   async function scanWithUserInfo(userInfo) {
     const origin = await startNginx(createDocumentRoot(), {
