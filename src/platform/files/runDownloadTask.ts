@@ -3,10 +3,10 @@ import {
   type DownloadTaskOptions,
   File,
 } from 'expo-file-system';
+import { escapeUrl } from '@/domain/escapeUrl';
 import { rejectOnAbort } from '@/services/cancellation';
 import type { TransferOptions } from '@/services/files/types';
 import type { RemoteFile } from '@/services/http/types';
-import { escapeUrl } from '../escapeUrl';
 
 const CANCEL_CLEANUP_DELAY_MS = 2000;
 

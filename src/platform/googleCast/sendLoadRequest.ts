@@ -3,11 +3,11 @@ import {
   type MediaLoadRequest,
   MediaStreamType,
 } from 'react-native-google-cast';
+import { escapeUrl } from '@/domain/escapeUrl';
 import { ServiceError } from '@/domain/failure';
 import { rejectOnAbort, throwIfAborted } from '@/services/cancellation';
 import { LOAD_TIMEOUT_MS } from '@/services/cast/timeouts';
 import type { PlaybackMedia } from '@/services/playback/types';
-import { escapeUrl } from '../escapeUrl';
 import { rejectOnTimeout } from './foregroundTimeout';
 import { getFilmState } from './mediaStatus';
 

@@ -6,9 +6,9 @@ import {
   type TimeUpdateEventPayload,
   type VideoPlayer as ExpoPlayer,
 } from 'expo-video';
+import { escapeUrl } from '@/domain/escapeUrl';
 import type { Failure } from '@/domain/failure';
 import type { PlaybackEvent, PlaybackMedia } from '@/services/playback/types';
-import { escapeUrl } from '../escapeUrl';
 import { createStateReporter, type PlayerState } from './createStateReporter';
 
 const PROGRESS_INTERVAL_SEC = 0.5;

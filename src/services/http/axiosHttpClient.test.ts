@@ -21,6 +21,19 @@ test('returns a JSON body as text', async () => {
   expect(body).toBe('[1]');
 });
 
+test('escapes brackets in the path', async () => {
+  const origin = await startHttpServer((request, response) =>
+    response.end(request.url),
+  );
+
+  const { body } = await axiosHttpClient.requestText({
+    url: `${origin}/Films%20[HD]/`,
+    timeoutMs: 20_000,
+  });
+
+  expect(body).toBe('/Films%20%5BHD%5D/');
+});
+
 test('resolves with an error status', async () => {
   const { status } = await requestText((_, response) =>
     response.writeHead(500).end(),

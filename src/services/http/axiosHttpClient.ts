@@ -1,4 +1,5 @@
 import axios, { type AxiosResponse } from 'axios';
+import { escapeUrl } from '@/domain/escapeUrl';
 import { type Failure, ServiceError } from '@/domain/failure';
 import { parseHttpUrl } from '@/domain/httpUrl';
 import { LIMITS } from '@/domain/limits';
@@ -38,7 +39,7 @@ async function sendRequest<Body>(
 
   try {
     const response = await axios.request<Body>({
-      url,
+      url: escapeUrl(url),
       method,
       headers: request.headers,
       data: request.body,
