@@ -3,6 +3,7 @@ import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 import type { Unsubscribe } from '@/services/emitter';
 import { addRateLimitRetry } from '@/services/movieDb/addRateLimitRetry';
 import { createChunkedStorage } from '@/services/storage/chunkedStorage';
+import { createRetryingStorage } from '@/services/storage/retryingStorage';
 import type { StoreServices } from '@/services/types';
 import {
   appBackgrounded,
@@ -16,7 +17,7 @@ import { addDownloadListeners } from './downloads/listeners';
 import { addImageListeners } from './images/listeners';
 import { addLibraryListeners } from './library/listeners';
 import { addLookupListeners } from './lookup/listeners';
-import { createCatalogWriter, readCatalog } from './persistence/catalogStorage';
+import { readCatalog } from './persistence/catalogStorage';
 import {
   addPersistenceListeners,
   storageWriteFailed,
@@ -35,7 +36,10 @@ import type { AppDispatch, AppStore, RootState } from './types';
 
 /** Reads the stored data, then creates the store. If the read rejects, nothing exists that could write. */
 export async function openStore(services: StoreServices): Promise<AppStore> {
-  const storage = createChunkedStorage(services.keyValueStorage);
+  const storage = createRetryingStorage(
+    createChunkedStorage(services.keyValueStorage),
+    () => dispatch(storageWriteFailed()),
+  );
   const [userData, catalog] = await Promise.all([
     readUserData(storage),
     readCatalog(storage),
@@ -54,7 +58,6 @@ export async function openStore(services: StoreServices): Promise<AppStore> {
         // `preloadedState` already holds the validated data, so redux-persist only writes.
         getStoredState: async () => undefined,
         timeout: 0,
-        writeFailHandler: (): unknown => store.dispatch(storageWriteFailed()),
       },
       rootReducer,
     ) as unknown as typeof rootReducer,
@@ -67,15 +70,12 @@ export async function openStore(services: StoreServices): Promise<AppStore> {
         serializableCheck: false,
       }).prepend(middleware),
   });
-  const dispatch = store.dispatch as AppDispatch;
+  const dispatch: AppDispatch = store.dispatch;
   const persistor = await new Promise<Persistor>(resolve => {
     const created = persistStore(store, null, () => resolve(created));
   });
 
-  addPersistenceListeners(startListening, {
-    flushUserData: persistor.flush,
-    writeCatalog: createCatalogWriter(storage, catalog),
-  });
+  addPersistenceListeners(startListening, storage, persistor);
   addScanListeners(startListening);
   addLookupListeners(startListening);
   addLibraryListeners(startListening);

@@ -45,31 +45,24 @@ async function readShard(
   shardKey: string,
 ): Promise<Shard<unknown>> {
   try {
-    return JSON.parse((await storage.getItem(shardKey)) ?? '{}');
+    return JSON.parse((await storage.getItem(shardKey)) ?? 'null') ?? {};
   } catch {
     // The catalog is a cache: the next scan and lookup restore an unreadable shard.
     return {};
   }
 }
 
-/** Returns a function that writes the shards that differ from those last written. */
-export function createCatalogWriter(
+/** Writes the shards of `catalog` that differ from those of `storedCatalog`. */
+export async function writeCatalog(
   storage: KeyValueStorage,
+  catalog: CatalogState,
   storedCatalog: CatalogState,
-): (catalog: CatalogState) => Promise<void> {
-  const storedTables = STORED_TABLE_NAMES.map(tableName => ({
-    tableName,
-    storedShards: [...storedCatalog[tableName]],
-  }));
-
-  return async function writeCatalog(catalog) {
-    for (const { tableName, storedShards } of storedTables) {
-      for (const [shardIndex, shard] of catalog[tableName].entries()) {
-        if (shard === storedShards[shardIndex]) continue;
-        const shardKey = getShardKey(tableName, shardIndex);
-        await storage.setItem(shardKey, JSON.stringify(shard));
-        storedShards[shardIndex] = shard;
-      }
+): Promise<void> {
+  for (const tableName of STORED_TABLE_NAMES) {
+    for (const [shardIndex, shard] of catalog[tableName].entries()) {
+      if (shard === storedCatalog[tableName][shardIndex]) continue;
+      const shardKey = getShardKey(tableName, shardIndex);
+      await storage.setItem(shardKey, JSON.stringify(shard));
     }
-  };
+  }
 }

@@ -1,28 +1,26 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { Persistor } from 'redux-persist';
+import type { RetryingStorage } from '@/services/storage/retryingStorage';
 import { appBackgrounded, selectIsForeground } from '../app/slice';
-import type { CatalogState } from '../catalog/slice';
 import { snackbarShown } from '../snackbar/slice';
 import type { StartListening } from '../types';
+import { writeCatalog } from './catalogStorage';
 import { USER_DATA_SLICE_NAMES } from './userData';
 
 const CATALOG_WRITE_DELAY_MS = 2000;
-const WRITE_REPORT_INTERVAL_MS = 60_000;
+const RETRY_DELAY_MS = 30_000;
 
 export const storageWriteFailed = createAction('persistence/writeFailed');
 
-interface Writers {
-  flushUserData: () => Promise<void>;
-  writeCatalog: (catalog: CatalogState) => Promise<void>;
-}
-
 export function addPersistenceListeners(
   startListening: StartListening,
-  { flushUserData, writeCatalog }: Writers,
+  storage: RetryingStorage,
+  persistor: Persistor,
 ): void {
   startListening({
     predicate: (_, state, previousState) =>
       USER_DATA_SLICE_NAMES.some(name => state[name] !== previousState[name]),
-    effect: flushUserData,
+    effect: () => persistor.flush(),
   });
 
   startListening({
@@ -31,34 +29,31 @@ export function addPersistenceListeners(
     effect: async (_, api) => {
       // One instance runs at a time, and it repeats until the catalog stops changing.
       api.unsubscribe();
-      let catalog: CatalogState | undefined;
-      try {
-        while (catalog !== api.getState().catalog) {
-          if (selectIsForeground(api.getState())) {
-            await api.condition(appBackgrounded.match, CATALOG_WRITE_DELAY_MS);
-          }
-          catalog = api.getState().catalog;
-          await writeCatalog(catalog);
+      let storedCatalog = api.getOriginalState().catalog;
+      while (storedCatalog !== api.getState().catalog) {
+        if (selectIsForeground(api.getState())) {
+          await api.condition(appBackgrounded.match, CATALOG_WRITE_DELAY_MS);
         }
-      } catch {
-        if (api.signal.aborted) return;
-        api.dispatch(storageWriteFailed());
+        const { catalog } = api.getState();
+        await writeCatalog(storage, catalog, storedCatalog);
+        storedCatalog = catalog;
       }
       api.subscribe();
     },
   });
 
-  let reportedAt = -Infinity;
   startListening({
     actionCreator: storageWriteFailed,
-    effect: (_, { dispatch }) => {
-      if (Date.now() - reportedAt < WRITE_REPORT_INTERVAL_MS) return;
-      reportedAt = Date.now();
-      dispatch(
+    effect: async (_, api) => {
+      api.unsubscribe();
+      api.dispatch(
         snackbarShown(
           'Your changes couldn’t be saved. Free up some space on this device.',
         ),
       );
+      await api.condition(appBackgrounded.match, RETRY_DELAY_MS);
+      api.subscribe();
+      await storage.retryFailedWrites();
     },
   });
 }
