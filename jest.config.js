@@ -23,6 +23,7 @@ const COMPILED_PACKAGE_PREFIXES = [
   'p-timeout',
   'react-native',
   'react-redux',
+  'simple-icons',
   'standard-navigation',
   'txml',
   'uuid',
@@ -38,12 +39,16 @@ const pathAliases = {
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
 
+// p-queue starts its next task in a microtask, which must not wait for a fake timer.
+const fakeTimers = { doNotFake: ['queueMicrotask'] };
+
 function createNodeProject(displayName, options) {
   return {
     displayName,
     testEnvironment: 'node',
     transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     transformIgnorePatterns,
+    fakeTimers,
     moduleNameMapper: pathAliases,
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpCleanup.ts'],
     ...options,
@@ -56,8 +61,12 @@ function createScreenProject(displayName, preset) {
     preset: `jest-expo/${displayName}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
+      '\\.svg$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
     transformIgnorePatterns,
+    fakeTimers,
     moduleNameMapper: {
       ...pathAliases,
       // Metro compiles this package from its source. Its CommonJS build does not load under Jest.

@@ -1,7 +1,9 @@
 import {
+  formatAge,
   formatBytes,
   formatCount,
   formatMinutes,
+  formatPosition,
   formatTimeLeft,
   joinCaptionParts,
 } from './formatting';
@@ -46,4 +48,21 @@ test('omits the missing parts of a caption', () => {
   expect(joinCaptionParts([1979, undefined, '', '4.2 GB'])).toBe(
     '1979 · 4.2 GB',
   );
+});
+
+test.each([
+  [-1, '0:00'],
+  [65.9, '1:05'],
+  [3605, '1:00:05'],
+])('formats the position %d as %s', (positionSec, expected) => {
+  expect(formatPosition(positionSec)).toBe(expected);
+});
+
+test.each([
+  [59_000, 'just now'],
+  [60_000, '1 minute ago'],
+  [9_000_000, '2 hours ago'],
+  [259_200_000, '3 days ago'],
+])('formats an age of %d ms as %s', (ageMs, expected) => {
+  expect(formatAge(ageMs)).toBe(expected);
 });

@@ -46,8 +46,10 @@ function queueDownload(filmId: string, totalBytes: number): AppThunk {
       0,
       downloadFiles.getFreeBytes() - selectOutstandingBytes(getState()),
     );
-    if (availableBytes < requiredBytes)
-      return { requiredBytes, availableBytes };
+    if (availableBytes < requiredBytes) {
+      dispatch(spaceShortageChanged({ requiredBytes, availableBytes }));
+      return;
+    }
 
     const { title, year, posterUri } = film.metadata;
     const otherDownloads = selectDownloads(getState()).filter(

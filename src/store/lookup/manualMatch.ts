@@ -1,3 +1,4 @@
+import { ServiceError } from '@/domain/failure';
 import type { MovieSummary } from '@/domain/metadata';
 import { catalogChanged } from '../catalog/slice';
 import { filmUserDataChanged } from '../filmUserData/slice';
@@ -34,6 +35,10 @@ export function setManualMatch(
   return async dispatch => {
     const options = await dispatch(readMovieDbOptions(signal));
     const movie = await dispatch(loadMovie(externalId, options));
+    if (!movie) {
+      const message = `No such movie: externalId=${externalId}`;
+      throw new ServiceError({ kind: 'notFound' }, message);
+    }
     dispatch(catalogChanged({ movies: [[externalId, movie]] }));
     dispatch(
       filmUserDataChanged({ filmId, changes: { manualMatchId: externalId } }),
