@@ -16,6 +16,7 @@ import { SettingsPage } from '@/pages/Settings';
 import { SourcesPage } from '@/pages/Sources';
 import { selectSources } from '@/store/sources/slice';
 import { commonStyles } from '@/theme/commonStyles';
+import { paperTheme } from '@/theme/paperTheme';
 import { colors, iconSizes, layout, spacing } from '@/theme/tokens';
 import type { TabParamList } from './routes';
 
@@ -55,7 +56,7 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: paperTheme.fonts.labelSmall,
         tabBarAllowFontScaling: false,
         tabBarStyle: [
           styles.tabBar,
@@ -105,7 +106,6 @@ function TabBar(props: BottomTabBarProps): ReactNode {
 const styles = StyleSheet.create({
   tabBar: { position: 'absolute', elevation: 0 },
   tint: { flex: 1, backgroundColor: colors.scrim },
-  label: { fontSize: 12, lineHeight: 16 },
   miniController: {
     position: 'absolute',
     left: spacing.sm,

@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { type RequestState, useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import type { PageProps } from '@/router/routes';
+import { selectScanStatus } from '@/store/scan/slice';
 import { selectSource } from '@/store/sources/slice';
 import { saveHttpSource } from '@/store/sources/thunks';
 import { SourceFields } from './SourceFields';
@@ -26,10 +27,15 @@ export function AddHttpSourcePage({
   const source = useAppSelector(state =>
     selectSource(state, route.params?.sourceId),
   );
+  const isScanUnauthorized = useAppSelector(
+    state =>
+      selectScanStatus(state, source?.id ?? '').failure?.kind ===
+      'unauthorized',
+  );
   const form = useSourceForm(source?.mode === 'http' ? source : undefined);
   const test = useRequest<ScannedFile[]>();
   const save = useRequest<string>();
-  const [needsCredentials, setNeedsCredentials] = useState(false);
+  const [needsCredentials, setNeedsCredentials] = useState(isScanUnauthorized);
   const hasCredentials = !!(form.values.username || form.values.password);
 
   function resetRequests(): void {
