@@ -1,14 +1,17 @@
 import type { FilmRecord } from './film';
-import { groupItems } from './groupItems';
 import type { Metadata } from './metadata';
 import { normalizeText } from './normalizeText';
-import type { SortOrder } from './settings';
 
 /** A film with the values that sorting and searching need, computed once. */
 export interface LibraryEntry {
   filmId: string;
+  /** The movie that the film is matched to, whether or not it is cached. */
+  externalId: string | undefined;
   addedAt: number;
   metadata: Metadata;
+  // Copies of two metadata fields. A pass over all entries is faster without the indirection.
+  year: number | undefined;
+  genres: string[];
   sortTitle: string;
   /** Filled in by `getSearchText`, so that a launch does not pay for it. */
   searchText: string | undefined;
@@ -19,11 +22,15 @@ const SORT_NUMBER_WIDTH = 6;
 export function createLibraryEntry(
   film: FilmRecord,
   metadata: Metadata,
+  externalId: string | undefined,
 ): LibraryEntry {
   return {
     filmId: film.id,
+    externalId,
     addedAt: film.addedAt,
     metadata,
+    year: metadata.year,
+    genres: metadata.genres,
     sortTitle: createSortTitle(metadata.title),
     searchText: undefined,
   };
@@ -42,28 +49,4 @@ export function getSearchText(entry: LibraryEntry): string {
     entry.searchText = normalizeText([title, year, ...genres, plot].join(' '));
   }
   return entry.searchText;
-}
-
-export function compareTitles(a: LibraryEntry, b: LibraryEntry): number {
-  if (a.sortTitle !== b.sortTitle) return a.sortTitle < b.sortTitle ? -1 : 1;
-  return getYear(a) - getYear(b) || (a.filmId < b.filmId ? -1 : 1);
-}
-
-/** Reorders `entriesByTitle`, newest first. Equal values stay in title order. */
-export function applySortOrder(
-  entriesByTitle: LibraryEntry[],
-  sortOrder: SortOrder,
-): LibraryEntry[] {
-  if (sortOrder === 'title') return entriesByTitle;
-
-  // Films share few distinct years and scan times, so sorting groups is faster than sorting films.
-  const groups = groupItems(
-    entriesByTitle,
-    sortOrder === 'year' ? getYear : entry => entry.addedAt,
-  );
-  return [...groups].sort(([a], [b]) => b - a).flatMap(([, group]) => group);
-}
-
-function getYear(entry: LibraryEntry): number {
-  return entry.metadata.year ?? 0;
 }

@@ -21,20 +21,24 @@ export function filterByMetadata(
 ): LibraryEntry[] {
   if (!unmatched && !genre && !decade) return entries;
   return entries.filter(
-    ({ metadata }) =>
-      (!unmatched || metadata.matchState === 'not_found') &&
-      (!genre || metadata.genres.includes(genre)) &&
-      (!decade || getDecade(metadata.year) === decade),
+    entry =>
+      (!unmatched || entry.metadata.matchState === 'not_found') &&
+      (!genre || entry.genres.includes(genre)) &&
+      (!decade || getDecade(entry.year) === decade),
   );
 }
 
 export function listGenres(entries: LibraryEntry[]): string[] {
-  const genres = new Set(entries.flatMap(entry => entry.metadata.genres));
+  const genres = new Set<string>();
+  for (const entry of entries) {
+    for (const genre of entry.genres) genres.add(genre);
+  }
   return [...genres].sort((a, b) => a.localeCompare(b));
 }
 
 export function listDecades(entries: LibraryEntry[]): number[] {
-  const decades = new Set(entries.map(entry => getDecade(entry.metadata.year)));
+  const years = new Set(entries.map(entry => entry.year));
+  const decades = new Set([...years].map(getDecade));
   return [...decades]
     .filter(decade => decade !== undefined)
     .sort((a, b) => b - a);

@@ -1,5 +1,5 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+import { type Persistor, persistStore } from 'redux-persist';
 import type { Unsubscribe } from '@/services/emitter';
 import { addRateLimitRetry } from '@/services/movieDb/addRateLimitRetry';
 import { createChunkedStorage } from '@/services/storage/chunkedStorage';
@@ -22,12 +22,7 @@ import {
   addPersistenceListeners,
   storageWriteFailed,
 } from './persistence/listeners';
-import {
-  readUserData,
-  USER_DATA_KEY,
-  USER_DATA_SLICE_NAMES,
-  USER_DATA_VERSION,
-} from './persistence/userData';
+import { persistUserData, readUserData } from './persistence/userData';
 import { handlePlaybackEvent } from './playback/handlePlaybackEvent';
 import { addPlaybackListeners } from './playback/listeners';
 import { rootReducer } from './rootReducer';
@@ -49,18 +44,7 @@ export async function openStore(services: StoreServices): Promise<AppStore> {
   const { middleware, startListening, clearListeners } =
     createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });
   const store = configureStore({
-    reducer: persistReducer(
-      {
-        key: USER_DATA_KEY,
-        version: USER_DATA_VERSION,
-        whitelist: USER_DATA_SLICE_NAMES,
-        storage,
-        // `preloadedState` already holds the validated data, so redux-persist only writes.
-        getStoredState: async () => undefined,
-        timeout: 0,
-      },
-      rootReducer,
-    ) as unknown as typeof rootReducer,
+    reducer: persistUserData(rootReducer, storage),
     preloadedState: { ...userData, catalog },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -13,10 +13,11 @@ import {
   useState,
 } from 'react';
 import { RefreshControl } from 'react-native';
+import type { LibraryEntry } from '@/domain/libraryEntry';
 import type { Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { selectVisibleFilmIds } from '@/store/library/selectors';
+import { selectVisibleEntries } from '@/store/library/selectors';
 import { priorityFilmsChanged } from '@/store/lookup/slice';
 import { rescanSource } from '@/store/scan/thunks';
 import { colors, spacing } from '@/theme/tokens';
@@ -25,27 +26,29 @@ import { FilmCard } from './FilmCard';
 import { GridHeader } from './GridHeader';
 import { GRID_INSET, useColumnCount } from './gridLayout';
 
-const renderCard: ListRenderItem<string> = ({ item }) => (
-  <FilmCard filmId={item} />
+const renderCard: ListRenderItem<LibraryEntry> = ({ item }) => (
+  <FilmCard filmId={item.filmId} />
 );
 
-function getFilmKey(filmId: string): string {
-  return filmId;
+function getFilmKey(entry: LibraryEntry): string {
+  return entry.filmId;
 }
 
 export function FilmGrid({ source }: { source: Source }): ReactNode {
   const dispatch = useAppDispatch();
   // Deferred, so that a keystroke appears in the search field before the grid follows.
-  const filmIds = useDeferredValue(useAppSelector(selectVisibleFilmIds));
+  const entries = useDeferredValue(useAppSelector(selectVisibleEntries));
   const columnCount = useColumnCount();
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const listRef = useRef<FlashListRef<string>>(null);
+  const listRef = useRef<FlashListRef<LibraryEntry>>(null);
   useScrollToTop(listRef);
 
   const prioritizeViewableFilms = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
-      dispatch(priorityFilmsChanged(viewableItems.map(token => token.item)));
+    ({ viewableItems }: { viewableItems: ViewToken<LibraryEntry>[] }) => {
+      dispatch(
+        priorityFilmsChanged(viewableItems.map(token => token.item.filmId)),
+      );
     },
     [dispatch],
   );
@@ -59,7 +62,7 @@ export function FilmGrid({ source }: { source: Source }): ReactNode {
   return (
     <FlashList
       ref={listRef}
-      data={filmIds}
+      data={entries}
       renderItem={renderCard}
       keyExtractor={getFilmKey}
       numColumns={columnCount}

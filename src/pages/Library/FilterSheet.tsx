@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import {
   selectDecades,
   selectGenres,
-  selectVisibleFilmIds,
+  selectVisibleEntries,
 } from '@/store/library/selectors';
 import {
   filtersCleared,
@@ -34,7 +34,7 @@ export function FilterSheet({
   const hasFilters = useAppSelector(selectHasFilters);
   const genres = useAppSelector(selectGenres);
   const decades = useAppSelector(selectDecades);
-  const resultCount = useAppSelector(selectVisibleFilmIds).length;
+  const resultCount = useAppSelector(selectVisibleEntries).length;
 
   return (
     <Sheet title="Sort and filter" onDismiss={onDismiss}>

@@ -9,7 +9,7 @@ import {
   selectContinueWatchingIds,
   selectFilmCount,
   selectIsSearchActive,
-  selectVisibleFilmIds,
+  selectVisibleEntries,
 } from '@/store/library/selectors';
 import { queryChanged, selectQuery } from '@/store/library/slice';
 import { spacing } from '@/theme/tokens';
@@ -43,7 +43,7 @@ export function GridHeader({ source }: { source: Source }): ReactNode {
 function GridSections(): ReactNode {
   const isSearchActive = useAppSelector(selectIsSearchActive);
   const resultCount = useAppSelector(
-    state => selectVisibleFilmIds(state).length,
+    state => selectVisibleEntries(state).length,
   );
   const continueWatchingIds = useAppSelector(selectContinueWatchingIds);
 

@@ -161,21 +161,22 @@ async function fetchNfoFields(
       fetchNfoBytes(scan.context, url),
     );
     if (!bytes) continue;
-    // Yielding sends the next request first, so that parsing overlaps its latency.
-    await waitForDelay(0);
     const fields = parseNfo(bytes, name => findListedImage(sidecarIndex, name));
     if (fields) return fields;
   }
   return undefined;
 }
 
-function enqueueRequest<Body>(
+async function enqueueRequest<Body>(
   { queue, context }: Scan,
   priority: number,
   sendRequest: () => Promise<Body>,
 ): Promise<Body> {
   throwIfAborted(context.signal);
-  return queue.add(sendRequest, { priority });
+  const body = await queue.add(sendRequest, { priority });
+  // Yielding sends the next request first, so that parsing overlaps its latency.
+  await waitForDelay(0);
+  return body;
 }
 
 /** HTTP hides symbolic links, so a cycle shows only as a listing that repeats an ancestor's. */

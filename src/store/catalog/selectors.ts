@@ -1,6 +1,5 @@
 import type { Film, FilmRecord } from '@/domain/film';
 import type { FilmUserData } from '@/domain/filmUserData';
-import { createLibraryEntry, type LibraryEntry } from '@/domain/libraryEntry';
 import type { MediaFormat } from '@/domain/mediaFormat';
 import type { MovieRecord } from '@/domain/metadata';
 import { resolveMetadata } from '@/domain/resolveMetadata';
@@ -8,38 +7,12 @@ import { selectFilmUserData } from '../filmUserData/slice';
 import type { RootState } from '../types';
 import { getRow, listRows, type Table } from './table';
 
-// A joined value keeps its identity while its inputs do, so that a change to
-// one film renders no other film.
-const entryCache = new WeakMap<
-  FilmRecord,
-  { movie?: MovieRecord; manualMatchId?: string; entry: LibraryEntry }
->();
+// A film keeps its identity while its three parts do, so that a change to one
+// film renders no other.
 const filmCache = new WeakMap<
-  LibraryEntry,
-  { userData?: FilmUserData; film: Film }
+  FilmRecord,
+  { movie?: MovieRecord; userData?: FilmUserData; film: Film }
 >();
-
-export function getLibraryEntry(
-  record: FilmRecord,
-  movies: Table<MovieRecord>,
-  manualMatchId: string | undefined,
-): LibraryEntry {
-  const externalId = manualMatchId ?? record.metadataId;
-  const movie = externalId ? getRow(movies, externalId) : undefined;
-  const cached = entryCache.get(record);
-  if (
-    cached &&
-    cached.movie === movie &&
-    cached.manualMatchId === manualMatchId
-  ) {
-    return cached.entry;
-  }
-
-  const metadata = resolveMetadata(record, movie, manualMatchId !== undefined);
-  const entry = createLibraryEntry(record, metadata);
-  entryCache.set(record, { movie, manualMatchId, entry });
-  return entry;
-}
 
 export function selectFilmRecord(
   { catalog }: RootState,
@@ -53,19 +26,22 @@ export function selectFilm(state: RootState, filmId: string): Film | undefined {
   if (!record) return undefined;
 
   const userData = selectFilmUserData(state, filmId);
-  const { movies } = state.catalog;
-  const entry = getLibraryEntry(record, movies, userData?.manualMatchId);
-  const cached = filmCache.get(entry);
-  if (cached && cached.userData === userData) return cached.film;
+  const manualMatchId = userData?.manualMatchId;
+  const externalId = manualMatchId ?? record.metadataId;
+  const movie = externalId ? selectMovie(state, externalId) : undefined;
+  const cached = filmCache.get(record);
+  if (cached && cached.movie === movie && cached.userData === userData) {
+    return cached.film;
+  }
 
   const film: Film = {
     ...record,
     ...userData,
-    metadata: entry.metadata,
+    metadata: resolveMetadata(record, movie, manualMatchId !== undefined),
     highlighted: userData?.highlighted ?? false,
     watched: userData?.watched ?? false,
   };
-  filmCache.set(entry, { userData, film });
+  filmCache.set(record, { movie, userData, film });
   return film;
 }
 

@@ -1,4 +1,6 @@
-export const SHARD_COUNT = 256;
+import { concatArrays } from '@/domain/concatArrays';
+
+const SHARD_COUNT = 256;
 
 export type Shard<Row> = Readonly<Record<string, Row>>;
 
@@ -25,11 +27,28 @@ export function getRow<Row>(table: Table<Row>, key: string): Row | undefined {
 }
 
 export function listRows<Row>(table: Table<Row>): Row[] {
-  return table.flatMap(shard => Object.values(shard));
+  return concatArrays(table.map(shard => Object.values(shard)));
 }
 
 export function listKeys(table: Table<unknown>): string[] {
-  return table.flatMap(shard => Object.keys(shard));
+  return concatArrays(table.map(shard => Object.keys(shard)));
+}
+
+/** Returns the keys whose row was added, replaced or deleted. It visits only the shards that differ. */
+export function listChangedKeys<Row>(
+  oldTable: Table<Row>,
+  newTable: Table<Row>,
+): string[] {
+  return concatArrays(
+    newTable.map((newShard, shardIndex) => {
+      const oldShard = oldTable[shardIndex] ?? {};
+      if (oldShard === newShard) return [];
+      return [
+        ...Object.keys(newShard).filter(key => newShard[key] !== oldShard[key]),
+        ...Object.keys(oldShard).filter(key => !(key in newShard)),
+      ];
+    }),
+  );
 }
 
 /** A key with its new row, or with undefined to delete the row. */

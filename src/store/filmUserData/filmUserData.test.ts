@@ -10,7 +10,7 @@ import {
   rescanLibrary,
   runBackgroundWork,
 } from '@test/support/testStore';
-import { selectLibraryRecords } from '../library/selectors';
+import { selectVisibleFilmIds } from '../library/selectors';
 import { setManualMatch } from '../lookup/manualMatch';
 import { languageChanged } from '../settings/slice';
 import { clearCaches } from '../settings/thunks';
@@ -126,7 +126,7 @@ describe('any sequence of rescans, failures and relaunches', () => {
     }
     app.httpClient.clearFaults();
     await rescanLibrary(app, FILE_NAMES);
-    const films = selectLibraryRecords(app.store.getState()).map(({ id }) =>
+    const films = selectVisibleFilmIds(app.store.getState()).map(id =>
       getFilm(app, id),
     );
     app.store.close();

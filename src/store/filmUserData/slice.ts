@@ -17,9 +17,10 @@ export const filmUserDataSlice = createSlice({
       action: PayloadAction<{ filmId: string; changes: FilmUserData }>,
     ) {
       const { filmId, changes } = action.payload;
-      const userData = { ...state[filmId], ...changes };
-      if (Object.values(userData).some(Boolean)) {
-        state[filmId] = userData;
+      const fields = Object.entries({ ...state[filmId], ...changes });
+      const setFields = fields.filter(([, value]) => value);
+      if (setFields.length > 0) {
+        state[filmId] = Object.fromEntries(setFields);
       } else {
         delete state[filmId];
       }

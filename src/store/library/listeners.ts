@@ -8,7 +8,7 @@ import type { StartListening } from '../types';
 import { selectEntriesByTitle } from './selectors';
 
 const INDEX_START_DELAY_MS = 300;
-const INDEX_BATCH_SIZE = 500;
+const INDEX_BATCH_SIZE = 250;
 
 /** Builds the search texts in small batches, so that the first keystroke is as fast as the others. */
 export function addLibraryListeners(startListening: StartListening): void {

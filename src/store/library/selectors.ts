@@ -3,15 +3,14 @@
 // highlight therefore repeats only the last stages.
 import { shallowEqual } from 'react-redux';
 import { type FilmListName, getSourceId } from '@/domain/film';
-import { applySortOrder, compareTitles } from '@/domain/libraryEntry';
+import { applySortOrder } from '@/domain/sortEntries';
 import {
   filterByMetadata,
   listDecades,
   listGenres,
 } from '@/domain/libraryFilters';
-import { isHighlightKeyword, searchEntries } from '@/domain/searchEntries';
+import { createEntrySearch, isHighlightKeyword } from '@/domain/entrySearch';
 import { selectBrowsedFilmIds } from '../browse/slice';
-import { getLibraryEntry, listSourceFilms } from '../catalog/selectors';
 import { getRow } from '../catalog/table';
 import { createAppSelector } from '../createAppSelector';
 import { selectDownloadedFilmIds } from '../downloads/selectors';
@@ -20,19 +19,20 @@ import { selectUserDataByFilmId } from '../filmUserData/slice';
 import { selectSortOrder } from '../settings/slice';
 import { selectActiveSourceId } from '../sources/slice';
 import type { RootState } from '../types';
+import { createEntryLister } from './createEntryLister';
 import { selectFilters, selectHasFilters, selectQuery } from './slice';
 
-export const selectLibraryRecords = createAppSelector(
-  [state => state.catalog.films, selectActiveSourceId],
-  listSourceFilms,
-);
+const listEntries = createEntryLister();
 
 export const selectEntriesByTitle = createAppSelector(
-  [selectLibraryRecords, state => state.catalog.movies, selectManualMatchIds],
-  (records, movies, manualMatchIds) =>
-    records
-      .map(record => getLibraryEntry(record, movies, manualMatchIds[record.id]))
-      .sort(compareTitles),
+  [
+    state => state.catalog.films,
+    state => state.catalog.movies,
+    selectManualMatchIds,
+    selectActiveSourceId,
+  ],
+  (films, movies, manualMatchIds, sourceId) =>
+    listEntries({ films, movies, manualMatchIds, sourceId }),
 );
 
 export const selectSortedEntries = createAppSelector(
@@ -45,33 +45,41 @@ const selectFilteredEntries = createAppSelector(
   filterByMetadata,
 );
 
-const selectMatchingFilmIds = createAppSelector(
-  [selectFilteredEntries, selectQuery],
-  (entries, query) =>
-    searchEntries(entries, isHighlightKeyword(query) ? '' : query).map(
-      entry => entry.filmId,
-    ),
+const selectEntrySearch = createAppSelector(
+  [selectFilteredEntries],
+  createEntrySearch,
 );
 
-export const selectVisibleFilmIds = createAppSelector(
+const selectMatchingEntries = createAppSelector(
+  [selectEntrySearch, selectQuery],
+  (searchEntries, query) =>
+    searchEntries(isHighlightKeyword(query) ? '' : query),
+);
+
+export const selectVisibleEntries = createAppSelector(
   [
-    selectMatchingFilmIds,
+    selectMatchingEntries,
     selectFilters,
     state => isHighlightKeyword(selectQuery(state)),
     selectUserDataByFilmId,
     selectDownloadedFilmIds,
   ],
-  (filmIds, filters, hasKeyword, userDataByFilmId, downloadedFilmIds) => {
+  (entries, filters, hasKeyword, userDataByFilmId, downloadedFilmIds) => {
     const { unwatched, downloaded } = filters;
     const highlighted = filters.highlighted || hasKeyword;
-    if (!highlighted && !unwatched && !downloaded) return filmIds;
-    return filmIds.filter(
-      filmId =>
+    if (!highlighted && !unwatched && !downloaded) return entries;
+    return entries.filter(
+      ({ filmId }) =>
         (!highlighted || userDataByFilmId[filmId]?.highlighted) &&
         (!unwatched || !userDataByFilmId[filmId]?.watched) &&
         (!downloaded || downloadedFilmIds.has(filmId)),
     );
   },
+);
+
+export const selectVisibleFilmIds = createAppSelector(
+  [selectVisibleEntries],
+  entries => entries.map(entry => entry.filmId),
 );
 
 /** The active source's films that have a resume position, most recently played first. */
@@ -108,7 +116,7 @@ export const selectLacksCovers = createAppSelector(
 );
 
 export function selectFilmCount(state: RootState): number {
-  return selectLibraryRecords(state).length;
+  return selectEntriesByTitle(state).length;
 }
 
 export function selectIsSearchActive(state: RootState): boolean {

@@ -55,12 +55,12 @@ test.each([
   ['an invalid field', storage => replaceInUserData(storage, 'true', '7')],
   [
     'data of a later release',
-    storage => replaceInUserData(storage, 'version\\":1', 'version\\":2'),
+    storage => replaceInUserData(storage, 'version":1', 'version":2'),
   ],
   [
     'a throwing migration',
     storage => {
-      replaceInUserData(storage, 'version\\":1', 'version\\":0');
+      replaceInUserData(storage, 'version":1', 'version":0');
       MIGRATIONS[1] = () => {
         throw new Error('Migration failed');
       };

@@ -1,8 +1,9 @@
+import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
 import {
   createMigrate,
-  getStoredState,
   KEY_PREFIX,
   type MigrationManifest,
+  persistReducer,
 } from 'redux-persist';
 import { z } from 'zod';
 import { savedCastSchema } from '@/domain/cast';
@@ -11,9 +12,11 @@ import { filmUserDataSchema } from '@/domain/filmUserData';
 import { settingsSchema } from '@/domain/settings';
 import { sourceSchema } from '@/domain/source';
 import type { KeyValueStorage } from '@/services/storage/types';
+import type { RootState } from '../types';
 
-export const USER_DATA_KEY = 'userData';
-export const USER_DATA_VERSION = 1;
+const PERSIST_KEY = 'userData';
+const STORAGE_KEY = KEY_PREFIX + PERSIST_KEY;
+const USER_DATA_VERSION = 1;
 
 /** The entry with key N converts version N − 1 to version N. */
 export const MIGRATIONS: MigrationManifest = {};
@@ -37,7 +40,7 @@ const versionedSchema = z.looseObject({
   }),
 });
 
-export type UserData = z.infer<typeof userDataSchema>;
+type UserData = z.infer<typeof userDataSchema>;
 
 export const USER_DATA_SLICE_NAMES = userDataSchema.keyof().options;
 
@@ -49,17 +52,45 @@ export const USER_DATA_SLICE_NAMES = userDataSchema.keyof().options;
 export async function readUserData(
   storage: KeyValueStorage,
 ): Promise<UserData | undefined> {
-  const storedState = await getStoredState({ key: USER_DATA_KEY, storage });
-  if (!storedState) return undefined;
+  const json = await storage.getItem(STORAGE_KEY);
+  if (json === null) return undefined;
 
   const migrateState = createMigrate(MIGRATIONS);
-  const versionedState = versionedSchema.parse(storedState);
+  const versionedState = versionedSchema.parse(JSON.parse(json));
   return userDataSchema.parse(
     await migrateState(versionedState, USER_DATA_VERSION),
   );
 }
 
+type RootReducer = Reducer<RootState, UnknownAction, Partial<RootState>>;
+
+/** Makes redux-persist write the user data. The store starts from `readUserData`, so it reads nothing. */
+export function persistUserData(
+  reducer: RootReducer,
+  storage: KeyValueStorage,
+): RootReducer {
+  const persistedReducer = persistReducer<RootState>(
+    {
+      key: PERSIST_KEY,
+      version: USER_DATA_VERSION,
+      whitelist: USER_DATA_SLICE_NAMES,
+      getStoredState: async () => undefined,
+      timeout: 0,
+      // The default format nests JSON strings in JSON, which takes twice the time.
+      serialize: false,
+      storage: {
+        ...storage,
+        setItem: (key: string, state: unknown) =>
+          storage.setItem(key, JSON.stringify(state)),
+      },
+    },
+    reducer,
+  );
+  // The state gains a `_persist` field, which nothing else reads.
+  return persistedReducer as RootReducer;
+}
+
 /** Makes the next launch a first launch. Only the viewer's confirmed choice may lead here. */
 export function resetUserData(storage: KeyValueStorage): Promise<void> {
-  return storage.removeItem(KEY_PREFIX + USER_DATA_KEY);
+  return storage.removeItem(STORAGE_KEY);
 }
