@@ -12,6 +12,54 @@ const NATIVE_PACKAGES = {
   message: 'This layer is portable. Use a service interface instead.',
 };
 
+const HERMES_MESSAGE = 'The JavaScript runtime of the phone lacks this API.';
+
+// Node and TypeScript accept all of these, so only a phone would show the error.
+const HERMES_RESTRICTIONS = {
+  files: ['src/**'],
+  ignores: TEST_FILES,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...[
+        'Buffer',
+        'crypto',
+        'FinalizationRegistry',
+        'Iterator',
+        'SharedArrayBuffer',
+      ].map(name => ({ name, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...[
+        { property: 'toSorted' },
+        { property: 'groupBy' },
+        { property: 'fromAsync' },
+        { property: 'throwIfAborted' },
+        { object: 'signal', property: 'reason' },
+        { object: 'AbortSignal', property: 'abort' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+        },
+      ].map(api => ({ ...api, message: HERMES_MESSAGE })),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
+        message: 'TextDecoder supports only UTF-8 on the phone.',
+      },
+      {
+        selector:
+          'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+        message: 'Hermes has no iterator helpers. Spread into an array first.',
+      },
+    ],
+  },
+};
+
 function restrictImports(files, forbiddenLayers, extraPatterns = []) {
   const patterns = [
     {
@@ -58,6 +106,7 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  HERMES_RESTRICTIONS,
   restrictImports(['src/*.tsx', 'src/{router,pages,theme}/**'], ['platform']),
   restrictImports(['src/{components,hooks}/**'], ['platform', 'pages']),
   restrictImports(
