@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { playbackItemSchema } from './playbackItem';
 
 const castDeviceSchema = z.object({
   id: z.string(),
@@ -14,7 +15,7 @@ const castDeviceSchema = z.object({
 /** What the app needs in order to rejoin a receiver after a relaunch. */
 export const savedCastSchema = z.object({
   device: castDeviceSchema,
-  filmId: z.string(),
+  item: playbackItemSchema,
   streamUrl: z.string(),
 });
 

@@ -3,7 +3,7 @@ import { useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import { subscribeToAbort } from '@/services/cancellation';
 import { openStore } from '@/store/openStore';
-import { resetUserData } from '@/store/persistence/userData';
+import { resetStoredData } from '@/store/persistence/resetStoredData';
 import type { AppStore } from '@/store/types';
 import { Splash } from './Splash';
 import { UnreadableDataPage } from './UnreadableDataPage';
@@ -20,7 +20,7 @@ export function StoreGate({ children }: StoreGateProps): ReactNode {
   const loadStore = useCallback(
     ({ shouldReset = false } = {}) =>
       startRequest(async signal => {
-        if (shouldReset) await resetUserData(services.keyValueStorage);
+        if (shouldReset) await resetStoredData(services.keyValueStorage);
         const store = await openStore(services);
         subscribeToAbort(signal, store.close);
         return store;

@@ -1,6 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { getFailure } from '@/domain/failure';
-import { createFilmItem } from '../playback/playbackItem';
 import { savePosition } from '../playback/savePosition';
 import { transferPlayback } from '../playback/session';
 import {
@@ -42,10 +41,7 @@ function rejoinReceiver(): AsyncAppThunk<RejoinOutcome> {
   return async (dispatch, getState, { castService }) => {
     const savedCast = selectSavedCast(getState());
     if (!savedCast) return 'unknown';
-    const { device, filmId, streamUrl } = savedCast;
-    const item =
-      selectCastSession(getState())?.item ?? createFilmItem(getState(), filmId);
-    if (!item) return 'unknown';
+    const { device, item, streamUrl } = savedCast;
 
     try {
       const status = await dispatch(

@@ -1,6 +1,8 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { SavedCast } from '@/domain/cast';
+import { getSourceId } from '@/domain/film';
 import { sessionEnded, sessionStarted } from '../playback/slice';
+import { sourceRemoved } from '../sources/slice';
 
 export const savedCastSlice = createSlice({
   name: 'savedCast',
@@ -9,6 +11,11 @@ export const savedCastSlice = createSlice({
     castSaved: (_, action: PayloadAction<SavedCast>) => action.payload,
   },
   extraReducers: builder => {
+    builder.addCase(sourceRemoved, (state, { payload: sourceId }) =>
+      state?.item.filmId && getSourceId(state.item.filmId) === sourceId
+        ? null
+        : state,
+    );
     builder.addMatcher(isAnyOf(sessionStarted, sessionEnded), () => null);
   },
   selectors: { selectSavedCast: state => state },

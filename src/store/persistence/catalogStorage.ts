@@ -66,3 +66,10 @@ export async function writeCatalog(
     }
   }
 }
+
+export async function deleteCatalog(storage: KeyValueStorage): Promise<void> {
+  const shardKeys = STORED_TABLE_NAMES.flatMap(tableName =>
+    EMPTY_TABLE.map((_, shardIndex) => getShardKey(tableName, shardIndex)),
+  );
+  await Promise.all(shardKeys.map(shardKey => storage.removeItem(shardKey)));
+}

@@ -90,7 +90,6 @@ export function persistUserData(
   return persistedReducer as RootReducer;
 }
 
-/** Makes the next launch a first launch. Only the viewer's confirmed choice may lead here. */
-export function resetUserData(storage: KeyValueStorage): Promise<void> {
+export function deleteUserData(storage: KeyValueStorage): Promise<void> {
   return storage.removeItem(STORAGE_KEY);
 }

@@ -1,9 +1,9 @@
+import type { PlaybackItem } from '@/domain/playbackItem';
 import { shareLocalFile } from '../downloads/thunks';
 import { snackbarShown } from '../snackbar/slice';
 import { reportError } from '../snackbar/thunks';
 import { resolveStream } from '../stream/thunks';
 import type { AsyncAppThunk } from '../types';
-import type { PlaybackItem } from './slice';
 
 const VLC_STREAM_URL = 'vlc-x-callback://x-callback-url/stream?url=';
 

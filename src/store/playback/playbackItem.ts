@@ -1,8 +1,8 @@
+import type { PlaybackItem } from '@/domain/playbackItem';
 import { getVideoMimeType, removeVideoExtension } from '@/domain/videoFile';
 import { selectFilm } from '../catalog/selectors';
 import { selectFilmDownload } from '../downloads/selectors';
 import type { RootState } from '../types';
-import type { PlaybackItem } from './slice';
 
 export function createFileItem(localPath: string): PlaybackItem {
   return {

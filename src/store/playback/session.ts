@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import type { CastDevice } from '@/domain/cast';
 import { getFailure, ServiceError } from '@/domain/failure';
+import type { PlaybackItem } from '@/domain/playbackItem';
 import { throwIfAborted } from '@/services/cancellation';
 import type { RemoteFile } from '@/services/http/types';
 import { castSaved } from '../cast/savedCastSlice';
@@ -12,7 +13,6 @@ import { getController } from './getController';
 import { createFileItem, createFilmItem } from './playbackItem';
 import { savePosition } from './savePosition';
 import {
-  type PlaybackItem,
   type PlaybackSession,
   selectSession,
   sessionEnded,
@@ -53,7 +53,10 @@ export function transferPlayback(device?: CastDevice): AsyncAppThunk {
     const session = selectSession(getState());
     if (!session) return;
     const positionSec = session.state === 'ended' ? 0 : session.positionSec;
-    await dispatch(startSession(session.item, positionSec, device));
+    // The film may have gained or lost its download since the session started.
+    const { filmId } = session.item;
+    const item = (filmId && createFilmItem(getState(), filmId)) || session.item;
+    await dispatch(startSession(item, positionSec, device));
   };
 }
 
@@ -69,6 +72,8 @@ function startSession(
       device,
       state: 'connecting',
       positionSec,
+      durationSec: selectFilmUserData(getState(), item.filmId ?? '')
+        ?.durationSec,
       isLoadRequested: false,
       hasStarted: false,
     };
@@ -119,8 +124,8 @@ function loadSession(
     };
 
     dispatch(sessionUpdated({ isLoadRequested: true }));
-    if (device && item.filmId) {
-      dispatch(castSaved({ device, filmId: item.filmId, streamUrl: file.url }));
+    if (device) {
+      dispatch(castSaved({ device, item, streamUrl: file.url }));
       await castService.loadMedia(device, media);
     } else {
       await videoPlayer.loadMedia(media);

@@ -1,17 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CastDevice } from '@/domain/cast';
 import type { Failure } from '@/domain/failure';
-
-/** What is played: a film, a film's download, or a kept file that has no film. */
-export interface PlaybackItem {
-  filmId?: string;
-  localPath?: string;
-  mimeType: string;
-  title: string;
-  year?: number;
-  posterUri?: string;
-  backdropUri?: string;
-}
+import type { PlaybackItem } from '@/domain/playbackItem';
 
 export type PlaybackState =
   'connecting' | 'playing' | 'paused' | 'buffering' | 'ended' | 'error';
