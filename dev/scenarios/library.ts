@@ -3,6 +3,7 @@ import { catalogChanged } from '@/store/catalog/slice';
 import { setWatched, toggleHighlight } from '@/store/filmUserData/thunks';
 import { queryChanged } from '@/store/library/slice';
 import { rescanSource } from '@/store/scan/thunks';
+import { DEMO_FILMS } from '../demo/demoFilms';
 import { pressButton } from './support/browserInput';
 import { downloadFilms } from './support/demoDownloads';
 import {
@@ -10,6 +11,7 @@ import {
   findFilmId,
   loadDemoLibrary,
   openTab,
+  removeBundledKey,
   setResumePosition,
 } from './support/demoLibrary';
 import type { RunningApp, Scenario } from './types';
@@ -151,10 +153,24 @@ export const libraryScenarios: Scenario[] = [
     expectedTexts: ['Couldn’t refresh.', 'Can’t refresh Living room NAS'],
   },
   {
-    name: 'library-no-key',
-    prepare({ environment }) {
-      environment.bundledApiKey = undefined;
+    name: 'library-20000-films',
+    prepare: removeBundledKey,
+    start(app) {
+      const paths = Array.from(
+        { length: 20_000 },
+        (_, index) =>
+          `${DEMO_FILMS[index % DEMO_FILMS.length]?.title} ${index} (${1930 + (index % 90)}).mp4`,
+      );
+      return addDemoSource(
+        app,
+        Object.fromEntries(paths.map(path => [path, 4e9])),
+      );
     },
+    expectedTexts: ['20,000 films'],
+  },
+  {
+    name: 'library-no-key',
+    prepare: removeBundledKey,
     start: addDemoSource,
     expectedTexts: ['Add a free movie database key'],
   },

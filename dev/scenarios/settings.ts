@@ -1,12 +1,11 @@
-import type { Fakes } from '../fakes/createFakes';
 import { DEMO_API_KEY } from '../fakes/fakeMovieDb';
 import { pressButton, typeText } from './support/browserInput';
-import { loadDemoLibrary, openTab } from './support/demoLibrary';
+import {
+  loadDemoLibrary,
+  openTab,
+  removeBundledKey,
+} from './support/demoLibrary';
 import type { RunningApp, Scenario } from './types';
-
-function removeBundledKey({ environment }: Fakes): void {
-  environment.bundledApiKey = undefined;
-}
 
 async function openSettings(app: RunningApp, rowTitle?: string): Promise<void> {
   await loadDemoLibrary(app);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import {
+  ActivityIndicator,
   Pressable,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { commonStyles } from '@/theme/commonStyles';
 import { colors, iconSizes, layout, radii, spacing } from '@/theme/tokens';
 
@@ -47,7 +48,7 @@ export function ActionButton({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator size={iconSizes.sm} color={colors.text} />}
+      {isBusy && <ActivityIndicator color={colors.text} />}
       {!isBusy && <Icon source={icon} size={iconSizes.md} />}
       <Text variant="labelLarge" style={styles.label}>
         {label}

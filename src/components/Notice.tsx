@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import { commonStyles } from '@/theme/commonStyles';
 import { colors, iconSizes, radii, spacing } from '@/theme/tokens';
 import type { Action } from './ActionButton';
@@ -37,7 +37,10 @@ export function Notice({
             color={colors[tone ?? 'text']}
           />
         ) : (
-          <ActivityIndicator size={iconSizes.lg} />
+          <ActivityIndicator
+            color={colors.accent}
+            style={commonStyles.iconFrame}
+          />
         )}
         <View accessible aria-live={tone && 'polite'} style={styles.texts}>
           <Text variant="labelMedium">{title}</Text>

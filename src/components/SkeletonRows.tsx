@@ -2,22 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/theme/tokens';
 import { RowGroup } from './RowGroup';
+import { Section } from './Section';
 import { Skeleton, SkeletonLines } from './Skeleton';
 
 const ROW_COUNT = 5;
 
 export function SkeletonRows({ label }: { label: string }): ReactNode {
   return (
-    <Skeleton label={label}>
-      <RowGroup>
-        {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <View style={styles.circle} />
-            <SkeletonLines />
-          </View>
-        ))}
-      </RowGroup>
-    </Skeleton>
+    <Section label={label}>
+      <Skeleton label={label}>
+        <RowGroup>
+          {Array.from({ length: ROW_COUNT }, (_, index) => (
+            <View key={index} style={styles.row}>
+              <View style={styles.circle} />
+              <SkeletonLines />
+            </View>
+          ))}
+        </RowGroup>
+      </Skeleton>
+    </Section>
   );
 }
 

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { colors } from '@/theme/tokens';
 
 interface ToggleProps {
   label: string;
   value: boolean;
+  style?: StyleProp<ViewStyle>;
   onValueChange: (value: boolean) => void;
 }
 

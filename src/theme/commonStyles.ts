@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, layout, opacities, spacing } from './tokens';
+import { colors, iconSizes, layout, opacities, spacing } from './tokens';
 
 export const commonStyles = StyleSheet.create({
   fill: { flex: 1 },
@@ -17,6 +17,7 @@ export const commonStyles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
+  iconFrame: { width: iconSizes.lg, height: iconSizes.lg },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
   secondaryText: { color: colors.textSecondary },

@@ -85,6 +85,7 @@ for (const scenario of SCENARIOS) {
       await page.waitForTimeout(ANIMATION_WAIT_MS);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${device.name}/${scenario.name}.png`,
+        animations: 'disabled',
         // Expo's development overlay would cover the app's own error page.
         style: '#error-toast, #error-overlay { display: none }',
       });

@@ -4,9 +4,14 @@ import { filmUserDataChanged } from '@/store/filmUserData/slice';
 import { selectEntriesByTitle } from '@/store/library/selectors';
 import { saveHttpSource } from '@/store/sources/thunks';
 import { DEMO_DIRECTORY_PATH } from '../../demo/demoAddress';
+import type { Fakes } from '../../fakes/createFakes';
 import { createDemoFiles } from '../../fakes/demoData';
 import type { RunningApp } from '../types';
 import { waitUntil } from './waitUntil';
+
+export function removeBundledKey({ environment }: Fakes): void {
+  environment.bundledApiKey = undefined;
+}
 
 export function openTab(
   { navigation }: RunningApp,

@@ -5,15 +5,15 @@ import {
   useEffectEvent,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator, Divider } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import type { CastDevice } from '@/domain/cast';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { usePlaybackActions } from '@/hooks/usePlaybackActions';
 import { useServices } from '@/hooks/useServices';
 import { selectCurrentDevice } from '@/store/cast/selectors';
 import type { CastRequest } from '@/store/cast/slice';
-import { colors, iconSizes, layout } from '@/theme/tokens';
+import { colors, layout } from '@/theme/tokens';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 
@@ -91,7 +91,9 @@ function SearchStatusRow({ hasDevices }: { hasDevices: boolean }): ReactNode {
   }
   return (
     <Row
-      leading={<ActivityIndicator size={iconSizes.md} style={styles.spinner} />}
+      leading={
+        <ActivityIndicator color={colors.accent} style={styles.spinner} />
+      }
       title={hasDevices ? 'Looking for more TVs…' : 'Looking for TVs…'}
       color={colors.textSecondary}
     />

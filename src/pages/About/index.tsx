@@ -41,13 +41,13 @@ export function AboutPage(): ReactNode {
         <Section label="Film details and images">
           <RowGroup>
             <View style={[styles.card, styles.credit]}>
-              <Image
-                accessible
-                accessibilityLabel="TMDB logo"
-                source={require('simple-icons/icons/themoviedatabase.svg')}
-                tintColor={colors.tmdbBrand}
-                style={styles.tmdbLogo}
-              />
+              <View accessible role="img" aria-label="TMDB logo">
+                <Image
+                  source={require('simple-icons/icons/themoviedatabase.svg')}
+                  tintColor={colors.tmdbBrand}
+                  style={styles.tmdbLogo}
+                />
+              </View>
               <Text variant="bodyMedium" style={commonStyles.fill}>
                 This application uses TMDB and the TMDB APIs but is not
                 endorsed, certified, or otherwise approved by TMDB.

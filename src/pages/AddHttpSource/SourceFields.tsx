@@ -3,6 +3,7 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { TextField } from '@/components/TextField';
 import { Toggle } from '@/components/Toggle';
+import { spacing } from '@/theme/tokens';
 import type { FormValues } from './useSourceForm';
 
 interface SourceFieldsProps {
@@ -62,6 +63,7 @@ export function SourceFields({
           description="For one folder per film"
           accessory={
             <Toggle
+              style={{ marginRight: spacing.sm }}
               label="Include subfolders"
               value={values.includeSubdirectories}
               onValueChange={includeSubdirectories =>

@@ -14,7 +14,7 @@ interface BreadcrumbProps {
 export function Breadcrumb({ titles, onGoUp }: BreadcrumbProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   return (
-    <View style={commonStyles.contentColumn}>
+    <View style={[commonStyles.contentColumn, styles.bar]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -50,6 +50,7 @@ export function Breadcrumb({ titles, onGoUp }: BreadcrumbProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.sm },
   content: {
     minHeight: layout.touchTarget,
     alignItems: 'center',

@@ -41,6 +41,6 @@ export function BrowseStatus({
         />
       );
     default:
-      return <SkeletonRows label="Loading the folder" />;
+      return <SkeletonRows label="Loading the folder…" />;
   }
 }

@@ -110,11 +110,12 @@ function GroupCell({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: layout.pageInset, paddingBottom: spacing.lg },
-  label: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: layout.pageInset },
+  label: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   cell: { backgroundColor: colors.card, overflow: 'hidden' },
   top: { borderTopLeftRadius: radii.group, borderTopRightRadius: radii.group },
   bottom: {
+    marginBottom: spacing.lg,
     borderBottomLeftRadius: radii.group,
     borderBottomRightRadius: radii.group,
   },

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { type ReactNode, useTransition } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
 import type { Film } from '@/domain/film';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { selectIsOffline } from '@/store/app/slice';
@@ -113,7 +113,10 @@ function LabelledIconButton({
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator size={iconSizes.lg} />
+        <ActivityIndicator
+          color={colors.accent}
+          style={commonStyles.iconFrame}
+        />
       ) : (
         <Icon source={icon} size={iconSizes.lg} color={color} />
       )}

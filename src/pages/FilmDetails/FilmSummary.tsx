@@ -125,7 +125,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.pageInset,
     paddingBottom: spacing.lg,
   },
-  portraitHeading: { flexDirection: 'row', gap: spacing.lg },
+  portraitHeading: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.lg,
+  },
   titleColumn: { flex: 1, justifyContent: 'flex-end' },
   landscapeScrollContent: { flexGrow: 1, justifyContent: 'center' },
   landscapeContent: {

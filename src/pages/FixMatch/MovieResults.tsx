@@ -65,7 +65,7 @@ export function MovieResults({
       />
     );
   }
-  if (search.status !== 'succeeded') return <SkeletonRows label="Searching" />;
+  if (search.status !== 'succeeded') return <SkeletonRows label="Searching…" />;
   if (search.result.length === 0) {
     return (
       <StatusView

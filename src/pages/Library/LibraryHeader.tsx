@@ -7,7 +7,7 @@ import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
 import { RoundButton } from '@/components/RoundButton';
 import { SOURCE_ICONS } from '@/components/sourceIcons';
 import { describeSource } from '@/domain/describeSource';
-import { formatCount } from '@/domain/formatting';
+import { formatCount, joinCaptionParts } from '@/domain/formatting';
 import type { Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { selectFilmCount } from '@/store/library/selectors';
@@ -68,7 +68,11 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
           variant="headlineSmall"
           title={source.name}
           titleIcon="chevron-down"
-          subtitle={isScanning ? `${countText} · Scanning…` : countText}
+          subtitle={
+            isScanning
+              ? joinCaptionParts([filmCount && countText, 'Scanning…'])
+              : countText
+          }
         />
       </Pressable>
       <CastIconButton />

@@ -9,12 +9,12 @@ import { RoundButton } from '@/components/RoundButton';
 import { StatusView } from '@/components/StatusView';
 import { describeFailure } from '@/domain/describeFailure';
 import type { Failure } from '@/domain/failure';
+import type { PlaybackItem } from '@/domain/playbackItem';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { castPromptOpened } from '@/store/cast/slice';
 import { openInVlc } from '@/store/playback/openInVlc';
 import { transferPlayback } from '@/store/playback/session';
-import type { PlaybackItem } from '@/store/playback/slice';
 import { commonStyles } from '@/theme/commonStyles';
 import { colors, spacing } from '@/theme/tokens';
 

@@ -26,7 +26,12 @@ export function LocalPlayer({
     <View style={commonStyles.fill}>
       <StatusBar hidden />
       <VideoView ref={videoViewRef} style={styles.video} />
-      {!isControllable(session) && <Backdrop {...session.item} />}
+      {!isControllable(session) && (
+        <Backdrop
+          posterUri={session.item.posterUri}
+          backdropUri={session.failure ? undefined : session.item.backdropUri}
+        />
+      )}
       {session.failure ? (
         <PlaybackError item={session.item} failure={session.failure} />
       ) : (

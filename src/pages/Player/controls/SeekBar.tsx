@@ -43,7 +43,7 @@ export function SeekBar({ session, caption }: SeekBarProps): ReactNode {
           dispatch(skipPlayback(direction > 0 ? 'forward' : 'back'))
         }
       />
-      <View aria-hidden style={styles.times}>
+      <View style={styles.times}>
         <Text variant="bodySmall" style={commonStyles.tabularFigures}>
           {formatPosition(positionSec)}
         </Text>

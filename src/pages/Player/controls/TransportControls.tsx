@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { PlayPauseButton, SkipButton } from '@/components/PlaybackButtons';
 import { RoundButton } from '@/components/RoundButton';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { togglePlayback } from '@/store/playback/controls';
 import { transferPlayback } from '@/store/playback/session';
 import { isControllable, type PlaybackSession } from '@/store/playback/slice';
 import { commonStyles } from '@/theme/commonStyles';
-import { colors, iconSizes } from '@/theme/tokens';
+import { colors, iconSizes, radii } from '@/theme/tokens';
 
 const MAIN_BUTTON = { diameter: 72, iconSize: iconSizes.xl };
 const SKIP_BUTTON = { diameter: 60, iconSize: iconSizes.xl };
@@ -42,27 +42,37 @@ function MainButton({ session }: { session: PlaybackSession }): ReactNode {
       />
     );
   }
-  const isLoading = state === 'connecting' || state === 'buffering';
-  return (
-    <View style={commonStyles.centered}>
-      {isLoading && (
-        <ActivityIndicator
-          accessibilityLabel="Loading"
-          size={MAIN_BUTTON.diameter}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <PlayPauseButton
-        isPaused={state === 'paused'}
+  if (state === 'connecting' || state === 'buffering') {
+    return (
+      <Pressable
+        role="button"
+        aria-label="Pause"
+        aria-busy
         disabled={state === 'connecting'}
-        backgroundColor={isLoading ? colors.field : colors.accent}
-        {...MAIN_BUTTON}
-      />
-    </View>
+        onPress={() => dispatch(togglePlayback())}
+        style={styles.busyButton}
+      >
+        <ActivityIndicator size="large" color={colors.text} />
+      </Pressable>
+    );
+  }
+  return (
+    <PlayPauseButton
+      isPaused={state === 'paused'}
+      backgroundColor={colors.accent}
+      {...MAIN_BUTTON}
+    />
   );
 }
 
 const styles = StyleSheet.create({
+  busyButton: {
+    ...commonStyles.centered,
+    width: MAIN_BUTTON.diameter,
+    height: MAIN_BUTTON.diameter,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
   row: {
     width: '100%',
     maxWidth: 400,
