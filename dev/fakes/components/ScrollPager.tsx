@@ -36,8 +36,6 @@ export function ScrollPager({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     clearTimeout(settleTimerRef.current);
-    // A browser reports a width of 0 while another page covers this one.
-    if (nativeEvent.layoutMeasurement.width === 0) return;
     const pageIndex = Math.round(nativeEvent.contentOffset.x / width);
     settleTimerRef.current = setTimeout(
       () => onPageSelected(pageIndex),

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useServices } from '@/hooks/useServices';
 import { commonStyles } from '@/theme/commonStyles';
@@ -21,6 +21,9 @@ export function FilmPager({
   const [storedWindow, setStoredWindow] = useState<PagerWindow>();
   const window = fitWindow(storedWindow, filmIndex, filmIds.length);
   if (window !== storedWindow) setStoredWindow(window);
+
+  // The neighbours follow in a second render, so that the page opens sooner.
+  const maxMountedOffset = useDeferredValue(1, 0);
 
   function handlePageSelected(slotIndex: number): void {
     const offset = slotIndex - window.beforeCount;
@@ -47,7 +50,7 @@ export function FilmPager({
             aria-hidden={offset !== 0}
             style={commonStyles.fill}
           >
-            {Math.abs(offset) <= 1 && filmId !== undefined && (
+            {Math.abs(offset) <= maxMountedOffset && filmId !== undefined && (
               <FilmSummary key={filmId} filmId={filmId} />
             )}
           </View>

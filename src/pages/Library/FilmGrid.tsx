@@ -25,6 +25,9 @@ import { EmptyGrid } from './EmptyGrid';
 import { FilmCard } from './FilmCard';
 import { GridHeader } from './GridHeader';
 import { GRID_INSET, useColumnCount } from './gridLayout';
+import { useLoadedEntries } from './useLoadedEntries';
+
+const END_THRESHOLD_SCREEN_COUNT = 5;
 
 const renderCard: ListRenderItem<LibraryEntry> = ({ item }) => (
   <FilmCard filmId={item.filmId} />
@@ -38,6 +41,7 @@ export function FilmGrid({ source }: { source: Source }): ReactNode {
   const dispatch = useAppDispatch();
   // Deferred, so that a keystroke appears in the search field before the grid follows.
   const entries = useDeferredValue(useAppSelector(selectVisibleEntries));
+  const { loadedEntries, loadMoreEntries } = useLoadedEntries(entries);
   const columnCount = useColumnCount();
   const bottomInset = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -62,7 +66,9 @@ export function FilmGrid({ source }: { source: Source }): ReactNode {
   return (
     <FlashList
       ref={listRef}
-      data={entries}
+      data={loadedEntries}
+      onEndReached={loadMoreEntries}
+      onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
       renderItem={renderCard}
       keyExtractor={getFilmKey}
       numColumns={columnCount}

@@ -86,7 +86,10 @@ test.each([
 
   app.player.advanceTime(positionSec - 600);
 
-  expect(getFilm(app)).toMatchObject(expected);
+  const film = getFilm(app);
+  expect({ watched: film.watched, positionSec: film.positionSec }).toEqual(
+    expected,
+  );
 });
 
 test.each([

@@ -67,12 +67,13 @@ function moveUserData({
 }: Scan): AppThunk {
   return (dispatch, getState) => {
     const { films } = getState().catalog;
+    const initialById = new Map(initialFilms.map(film => [film.id, film]));
+    // An initial film that is newer than lastSeenAt came from an interrupted scan.
     const addedFilms = listSourceFilms(films, source.id).filter(
-      film => film.addedAt >= lastSeenAt,
+      film => !initialById.has(film.id) || film.addedAt > lastSeenAt,
     );
     if (addedFilms.length === 0) return;
 
-    const initialById = new Map(initialFilms.map(film => [film.id, film]));
     const missingFilms = Object.keys(selectUserDataByFilmId(getState()))
       .filter(
         filmId => getSourceId(filmId) === source.id && !getRow(films, filmId),
