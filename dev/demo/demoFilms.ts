@@ -15,7 +15,7 @@ export interface DemoFilm {
 export const DEMO_FILMS: DemoFilm[] = demoFilms;
 
 /** A home video that no movie database knows. */
-export const UNMATCHED_FILE_NAME = 'kids_play_final.mp4';
+const UNMATCHED_FILE_NAME = 'kids_play_final.mp4';
 
 export const DEMO_FILE_PATHS = [
   ...DEMO_FILMS.flatMap(film => film.relativePath ?? []),

@@ -10,7 +10,7 @@ export interface LibraryFilters {
   decade?: number;
 }
 
-export function getDecade(year: number | undefined): number | undefined {
+function getDecade(year: number | undefined): number | undefined {
   return year === undefined ? undefined : year - (year % 10);
 }
 

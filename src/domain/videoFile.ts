@@ -1,4 +1,4 @@
-export const MP4_MIME_TYPE = 'video/mp4';
+const MP4_MIME_TYPE = 'video/mp4';
 export const MATROSKA_MIME_TYPE = 'video/x-matroska';
 
 const VIDEO_EXTENSION = /\.(mp4|m4v|mkv)$/i;

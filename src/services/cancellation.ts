@@ -2,7 +2,7 @@
 import { ServiceError } from '@/domain/failure';
 import type { Unsubscribe } from './emitter';
 
-export function createCancelledError(): ServiceError {
+function createCancelledError(): ServiceError {
   return new ServiceError({ kind: 'cancelled' }, 'The signal was aborted');
 }
 

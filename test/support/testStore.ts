@@ -10,7 +10,7 @@ import {
 } from '@/store/sources/thunks';
 import { registerCleanup } from './cleanup';
 
-export const ORIGIN = 'http://192.168.1.20';
+const ORIGIN = 'http://192.168.1.20';
 export const BASE_URL = `${ORIGIN}/films/`;
 /** The id of the first source that a test adds. */
 export const SOURCE_ID = 'id1';
@@ -21,7 +21,7 @@ export const MOON = 'Moon.2009.mp4';
 export const ALIEN_ID = `${SOURCE_ID}/${ALIEN}`;
 export const JAWS_ID = `${SOURCE_ID}/${JAWS}`;
 export const MOON_ID = `${SOURCE_ID}/${MOON}`;
-export const FILM_BYTES = 1_000_000_000;
+const FILM_BYTES = 1_000_000_000;
 
 /** Also switches to fake timers. */
 export function createTestFakes() {

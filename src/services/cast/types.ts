@@ -29,7 +29,7 @@ export interface CastProtocol extends PlaybackController {
 }
 
 /** Google's own device dialog, for a receiver that the app's chooser does not list. */
-export interface NativeCastDialog {
+interface NativeCastDialog {
   /** Resolves with false if Google Cast is unavailable on this device. */
   showNativeDialog(): Promise<boolean>;
   /** Reports the device that the viewer chose in the dialog. */

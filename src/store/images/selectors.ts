@@ -14,7 +14,7 @@ export function selectCachedImage(
   return getRow(state.catalog.images, url);
 }
 
-export const selectImageBytes = createAppSelector(
+const selectImageBytes = createAppSelector(
   [state => state.catalog.images],
   images => sumImageBytes(listRows(images)),
 );

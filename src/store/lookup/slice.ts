@@ -6,7 +6,7 @@ import {
 
 export type ApiKeyStatus = 'unknown' | 'missing' | 'present' | 'rejected';
 
-export interface LookupProgress {
+interface LookupProgress {
   doneCount: number;
   totalCount: number;
 }

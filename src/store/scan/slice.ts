@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '@/domain/failure';
 import { sourceRemoved } from '../sources/slice';
 
-export interface ScanStatus {
+interface ScanStatus {
   isScanning: boolean;
   /** The cause of the last failed scan. It stays until a scan succeeds. */
   failure?: Failure;

@@ -2,7 +2,7 @@
 export const CONTENT_DIRECTORY_TYPE =
   'urn:schemas-upnp-org:service:ContentDirectory:1';
 
-export function escapeText(text) {
+function escapeText(text) {
   return text
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
