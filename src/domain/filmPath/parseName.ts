@@ -1,6 +1,7 @@
 import { removeExternalIds } from '../parseExternalIds';
 import { findEdition, findReleaseTag } from './findReleaseTag';
 import { findYear, isFilmYear, splitLeadingYear } from './findYear';
+import { removePartSuffix } from './removePartSuffix';
 import { removePrefix } from './removePrefix';
 import { trimTitle } from './trimTitle';
 
@@ -19,7 +20,9 @@ export interface ParsedName {
 
 /** Parses the name of a directory, or of a file without its extension. */
 export function parseName(fullName: string): ParsedName {
-  const name = removeExternalIds(fullName.slice(0, MAX_NAME_LENGTH)).trim();
+  const name = removePartSuffix(
+    removeExternalIds(fullName.slice(0, MAX_NAME_LENGTH)).trim(),
+  );
   const unprefixedName = removePrefix(name);
   if (unprefixedName !== name) {
     const parsedName = splitName(unprefixedName);

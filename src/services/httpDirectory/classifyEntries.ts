@@ -33,11 +33,25 @@ export function classifyEntries(
         );
 
   const videos = videoFiles.filter(({ name }) => !extraNames.has(name));
-  return {
-    videos,
-    subdirectories: directories.filter(({ name }) => !extraNames.has(name)),
-    soleFilmVideos: new Set(findSoleFilmVideos(videos)),
-  };
+  const subdirectories = directories.filter(
+    ({ name }) => !extraNames.has(name),
+  );
+  const soleFilmVideos = findSoleFilmVideos(videos).filter(
+    video => !subdirectories.some(entry => isOtherFilm(entry, video)),
+  );
+  return { videos, subdirectories, soleFilmVideos: new Set(soleFilmVideos) };
+}
+
+/** In a collection, one film can lie beside the subdirectories of the others. */
+function isOtherFilm(
+  subdirectory: DirectoryEntry,
+  video: DirectoryEntry,
+): boolean {
+  const { parsedYear } = parseFilmPath(subdirectory.name);
+  return (
+    parsedYear !== undefined &&
+    parsedYear !== parseFilmPath(video.name).parsedYear
+  );
 }
 
 function findSoleFilmVideos(videos: DirectoryEntry[]): DirectoryEntry[] {

@@ -55,6 +55,19 @@ test.each([
     ['poster.jpg', 'poster.jpg'],
   ],
   [['Alien/Alien.mp4'], [undefined]],
+  [
+    ['heat.mp4', 'the-big-short.mp4'],
+    [undefined, undefined],
+  ],
+  [
+    ['Alien (1979).mp4', 'Aliens (1986)/Aliens.mp4'],
+    [undefined, undefined],
+  ],
+  [['Alien (1979).mp4', 'Subs/en.srt'], ['poster.jpg']],
+  [
+    ['Gandhi - part1.mp4', 'Gandhi - part2.mp4'],
+    ['poster.jpg', 'poster.jpg'],
+  ],
 ])('applies a bare poster.jpg beside %j as %j', async (paths, expected) => {
   expect(await listImages([...paths, 'poster.jpg'])).toEqual(expected);
 });
@@ -70,6 +83,21 @@ test.each(['Léon.nfo', 'LÉON.NFO', 'Léon.nfo'.normalize('NFD'), 'Movie.nfo'])
     expect(files[0].nfo).toEqual({ plot: 'Test plot' });
   },
 );
+
+test('gives each part of a split film the files named after the film', async () => {
+  const { files, baseUrl } = await scanResources({
+    'Shoah-cd1.mp4': '',
+    'Shoah-cd2.mp4': '',
+    'Shoah-poster.jpg': '',
+    'Shoah.nfo': createNfo('Test plot'),
+  });
+
+  const expected = {
+    posterUrl: `${baseUrl}Shoah-poster.jpg`,
+    nfo: { plot: 'Test plot' },
+  };
+  expect(files).toMatchObject([expected, expected]);
+});
 
 test('ignores movie.nfo in a directory of several films', async () => {
   const { files } = await scanResources({

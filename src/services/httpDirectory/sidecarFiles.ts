@@ -1,3 +1,4 @@
+import { removePartSuffix } from '@/domain/filmPath/removePartSuffix';
 import { LIMITS } from '@/domain/limits';
 import { removeVideoExtension } from '@/domain/videoFile';
 import type { DirectoryEntry } from './resolveHref';
@@ -46,24 +47,24 @@ export function findSidecars(
   isSoleFilm: boolean,
 ): Sidecars {
   const baseName = removeVideoExtension(videoName).toLowerCase();
+  const filmNames = [...new Set([baseName, removePartSuffix(baseName)])];
 
-  function findImage(prefix: string, suffixes: string[]): string | undefined {
-    const match = suffixes.find(suffix => imageUrls.has(prefix + suffix));
-    return match === undefined ? undefined : imageUrls.get(prefix + match);
+  function findImage(
+    suffixes: string[],
+    bareNames: string[],
+  ): string | undefined {
+    const imageName = filmNames
+      .flatMap(filmName => suffixes.map(suffix => filmName + suffix))
+      .concat(isSoleFilm ? bareNames : [])
+      .find(name => imageUrls.has(name));
+    return imageName && imageUrls.get(imageName);
   }
 
-  function findBareImage(names: string[]): string | undefined {
-    return isSoleFilm ? findImage('', names) : undefined;
-  }
-
-  const nfoNames =
-    isSoleFilm && baseName !== 'movie' ? [baseName, 'movie'] : [baseName];
+  const nfoNames = new Set(isSoleFilm ? [...filmNames, 'movie'] : filmNames);
   return {
-    nfoUrls: nfoNames.flatMap(name => nfoUrls.get(name) ?? []),
-    posterUrl:
-      findImage(baseName, POSTER_SUFFIXES) ?? findBareImage(POSTER_NAMES),
-    backdropUrl:
-      findImage(baseName, BACKDROP_SUFFIXES) ?? findBareImage(BACKDROP_NAMES),
+    nfoUrls: [...nfoNames].flatMap(name => nfoUrls.get(name) ?? []),
+    posterUrl: findImage(POSTER_SUFFIXES, POSTER_NAMES),
+    backdropUrl: findImage(BACKDROP_SUFFIXES, BACKDROP_NAMES),
   };
 }
 
