@@ -1,3 +1,4 @@
+import { registerCleanup } from '@test/support/cleanup';
 import { startHttpServer } from '@test/support/startHttpServer';
 import { axiosHttpClient } from './axiosHttpClient';
 
@@ -87,6 +88,20 @@ test('stops reading a body of unknown length at the limit', async () => {
     kind: 'limitExceeded',
     limitName: 'nfoBytes',
   });
+});
+
+test('stops a body of unknown length without waiting for a timer', async () => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  registerCleanup(() => jest.useRealTimers());
+
+  const request = requestText(
+    (_, response) => response.write('x'.repeat(1_000_001)),
+    { limitName: 'nfoBytes' },
+  );
+
+  await expect(request).rejects.toHaveProperty('failure.kind', 'limitExceeded');
 });
 
 test('refuses a declared length above the limit at the first bytes', async () => {

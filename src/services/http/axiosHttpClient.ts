@@ -6,6 +6,11 @@ import { LIMITS } from '@/domain/limits';
 import { subscribeToAbort } from '../cancellation';
 import type { HttpClient, HttpRequest, HttpResponse } from './types';
 
+interface BodyProgress {
+  loaded: number;
+  total?: number;
+}
+
 export const axiosHttpClient: HttpClient = {
   requestText: request => sendRequest<string>(request, 'text'),
   async requestBytes(request) {
@@ -29,6 +34,13 @@ async function sendRequest<Body>(
     controller.abort();
   }
 
+  function checkBodySize({ loaded, total = 0 }: BodyProgress): void {
+    // The Content-Length of a HEAD response describes a body that is not sent.
+    if (method !== 'HEAD' && Math.max(loaded, total) > LIMITS[limitName]) {
+      abortRequest({ kind: 'limitExceeded', limitName });
+    }
+  }
+
   const timer = setTimeout(
     () => abortRequest({ kind: 'timeout' }),
     request.timeoutMs,
@@ -46,12 +58,12 @@ async function sendRequest<Body>(
       responseType,
       signal: controller.signal,
       validateStatus: null,
-      onDownloadProgress: ({ loaded, total = 0 }) => {
-        // The Content-Length of a HEAD response describes a body that is not sent.
-        const bodyBytes = method === 'HEAD' ? 0 : Math.max(loaded, total);
-        if (bodyBytes > LIMITS[limitName]) {
-          abortRequest({ kind: 'limitExceeded', limitName });
-        }
+      maxContentLength: LIMITS[limitName],
+      onDownloadProgress(progress) {
+        checkBodySize(progress);
+        // axios passes on 3 events a second, but the XMLHttpRequest behind it
+        // reports each one. Adding the same listener again has no effect.
+        progress.event?.target?.addEventListener('progress', checkBodySize);
       },
     });
     return {
@@ -60,8 +72,12 @@ async function sendRequest<Body>(
       body: response.data,
       finalUrl: getFinalUrl(response) || url,
     };
-  } catch {
-    const failure = abortCause ?? { kind: 'unreachable' };
+  } catch (error) {
+    const failure: Failure =
+      abortCause ??
+      (isContentLengthError(error)
+        ? { kind: 'limitExceeded', limitName }
+        : { kind: 'unreachable' });
     // A query can contain an API key, so the message names the host only.
     throw new ServiceError(
       failure,
@@ -71,6 +87,11 @@ async function sendRequest<Body>(
     clearTimeout(timer);
     unsubscribe();
   }
+}
+
+/** This error shares its code with that of a cut connection, so only the text identifies it. */
+function isContentLengthError(error: unknown): boolean {
+  return String(error).includes('maxContentLength');
 }
 
 /** `request` is an XMLHttpRequest on the phone and a ClientRequest in Node. */
