@@ -23,6 +23,9 @@ describe('splits the name at the year', () => {
     ['Rope [1948].mkv', 'Rope', 1948],
     ['  Rope  -  1948 .mkv', 'Rope', 1948],
     ['七人の侍（1954）.mkv', '七人の侍', 1954],
+    ['Rear+Window+1954.mkv', 'Rear Window', 1954],
+    ['Rear%20Window%201954.mkv', 'Rear Window', 1954],
+    ['Брат 1997г.mkv', 'Брат', 1997],
     ['1948 - Rope.mkv', 'Rope', 1948],
     ['(1948) Rope.mkv', 'Rope', 1948],
     ['[1948] Rope.mkv', 'Rope', 1948],
@@ -41,6 +44,7 @@ describe('accepts a year from 1900 to the current year + 1', () => {
 
 describe('chooses among several numbers', () => {
   testPaths([
+    ['Cherry 2000-1987.mkv', 'Cherry 2000', 1987],
     ['1917.2019.mkv', '1917', 2019],
     ['Dracula.2000.2000.720p.mkv', 'Dracula 2000', 2000],
     ['Metropolis (1927) restored 2010.mkv', 'Metropolis', 1927],
@@ -60,6 +64,7 @@ describe('removes release tags', () => {
     ['Ronin.1080p.BluRay.x264-GRP.mkv', 'Ronin'],
     ['Ronin WEB-DL.mkv', 'Ronin'],
     ['Ronin - Blu-ray.mkv', 'Ronin'],
+    ['Ronin.BluRay1080p.mkv', 'Ronin'],
     ['Ronin.H.265.mkv', 'Ronin'],
     ['Ronin (1920x800).mkv', 'Ronin'],
     ['Ronin.DD5.1.mkv', 'Ronin'],
@@ -71,6 +76,22 @@ describe('removes release tags', () => {
   ]);
 });
 
+describe('removes languages, tracks and part numbers', () => {
+  testPaths([
+    ['Ronin ITA-ENG 1080p.mkv', 'Ronin'],
+    ['Ronin Ita Eng Sub Ita 720p.mkv', 'Ronin'],
+    ['Ronin Audio Latino DVDRip.mkv', 'Ronin'],
+    ['Ronin.Rus.Eng.1998.BDRip.mkv', 'Ronin', 1998],
+    ['Ronin.2xRus.BDRip.mkv', 'Ronin'],
+    ['Ronin Korean Dubbed 1998 720p.mkv', 'Ronin', 1998],
+    ['Ronin.NLSubbed.mkv', 'Ronin'],
+    ['Ronin.VOSTEN.mkv', 'Ronin'],
+    ['Ronin.5.1.BluRay.mkv', 'Ronin'],
+    ['Ronin - Disc 2.mkv', 'Ronin'],
+    ['Ronin.1of2.mkv', 'Ronin'],
+  ]);
+});
+
 describe('removes editions and notes', () => {
   testPaths([
     ['Brazil Director’s Cut.mkv', 'Brazil'],
@@ -78,6 +99,9 @@ describe('removes editions and notes', () => {
     ['Blade.Runner.1982.Final.Cut.2007.mkv', 'Blade Runner', 1982],
     ['Grease 40th Anniversary Edition.mkv', 'Grease'],
     ['Le Grand Bleu - Version Longue.mkv', 'Le Grand Bleu'],
+    ['Troy Versione Integrale.mkv', 'Troy'],
+    ['Troya Versión Extendida.mkv', 'Troya'],
+    ['Troy (0A1B2C3D).mkv', 'Troy'],
     ['Troy Unrated 2004.mkv', 'Troy', 2004],
     ['Troy (Extended) (2004).mkv', 'Troy', 2004],
     ['Troy {edition-Long}.mkv', 'Troy'],
@@ -94,10 +118,14 @@ describe('removes a prefix', () => {
     ['example.com@Ronin.1998.mkv', 'Ronin', 1998],
     ['[Group] Paprika [720p][0A1B2C3D].mkv', 'Paprika'],
     ['[Group][Paprika][720p].mkv', '[Paprika]'],
+    ['[Group] 8 Mile [720p].mkv', '8 Mile'],
     ['[Group] 300 (2006).mkv', '300', 2006],
     ['[Group] 1917 (2019).mkv', '1917', 2019],
     ['[Ronin 1998] [720p].mkv', 'Ronin', 1998],
     ['03 - Goldfinger (1964).mkv', 'Goldfinger', 1964],
+    ['@channel - Ronin.mkv', 'Ronin'],
+    ['ITA - Ronin.mkv', 'Ronin'],
+    ['(DivX - ITA) Ronin.mkv', 'Ronin'],
     ['3. Goldfinger.mkv', 'Goldfinger'],
     ['4K - Goldfinger.mkv', 'Goldfinger'],
   ]);
@@ -115,10 +143,13 @@ describe.each([
   'Cam',
   "Charlotte's Web",
   "CHARLOTTE'S WEB",
+  'Class of 1984',
   'Dual',
+  'Dune Part 2',
   'Johnny English',
   'Mad Max',
   'Pardon My French',
+  'Romeo+Juliet',
   'South Park - Bigger, Longer & Uncut',
   'The Browning Version',
   'The Darjeeling Limited',
@@ -130,6 +161,7 @@ describe.each([
   'The Italian Job',
   'THX 1138',
   'Uncut Gems',
+  'Voyage to Vostok',
 ])('keeps the title %s whole', title => {
   const dottedTitle = title.replaceAll(' ', '.');
   testPaths([

@@ -1,6 +1,7 @@
-// "BT 2020" is a colour space, and "x264-1920" ends in the name of a release group.
+// The number is not the year in "BT 2020" (a colour space), "x264-1920" (a release
+// group) and "Class of 1984". Russian names append "г" to a year.
 const STANDALONE_YEAR =
-  /[ ([{（,-](?:19|20)\d\d(?=$|[ ()[\]{}）,-])(?<!(?:\bBT |26[45]-)\d{4})/g;
+  /[ ([{（,-](?:19|20)\d\d(?=$|[ ()[\]{}）,г-])(?<!(?:\bBT |26[45]-| of )\d{4})/g;
 const BRACKETED_YEAR = /^[([（]\d{4}[)\]）]/;
 const LEADING_YEAR = /^(?:[([](\d{4})[)\]][ -]*|(\d{4}) - )(?=[^ ([{-])/;
 

@@ -8,6 +8,8 @@ import { trimTitle } from './trimTitle';
 /** File systems allow no longer name. The limit bounds the matching time for any other input. */
 const MAX_NAME_LENGTH = 255;
 
+/** "Gone+Girl+2014", but not "Romeo+Juliet". */
+const FORM_ENCODED_NAME = /^(?:[^ ._+]+\+){2}/;
 const RELEASE_GROUP = /-\w{3,}(?: ?\[.*\])?$/;
 
 export interface ParsedName {
@@ -38,7 +40,8 @@ export function getTextBeforeYear(name: string): string {
 }
 
 function replaceSeparators(name: string): string {
-  return name.replace(/[._\s]+/g, ' ').trim();
+  const text = FORM_ENCODED_NAME.test(name) ? name.replaceAll('+', ' ') : name;
+  return text.replace(/(?:[._\s]|%20)+/g, ' ').trim();
 }
 
 function splitName(name: string): ParsedName {

@@ -2,6 +2,8 @@ import {
   DESCRIPTORS,
   FUNCTION_WORDS,
   POSITIONAL_DESCRIPTORS,
+  PRE_YEAR_DESCRIPTORS,
+  TRACK_WORDS,
   UPPER_CASE_DESCRIPTORS,
 } from './wordLists';
 
@@ -10,8 +12,9 @@ const BRACKETED_NOTE = /(?!^)[[{【].*|\([^()]*$/;
 const UNCLOSED_LEADING_BRACKET = /^\[(?!.*\])/;
 const FINAL_PARENTHESES = / ?\(([^()]*)\)$/;
 const ARTICLE_AND_ADJECTIVE = /^(?:the|an?) \S+$/i;
+const CRC32 = /^[\da-f]{8}$/;
 
-export interface TitleContext {
+interface TitleContext {
   /** Whether the name has release tags anywhere. */
   isReleaseName: boolean;
   /** Whether a release tag follows the title, with no year between them. */
@@ -21,12 +24,15 @@ export interface TitleContext {
 /** Removes the notes and the descriptive words at the end of `text`. */
 export function trimTitle(text: string, context: TitleContext): string {
   let title = trimPunctuation(removeBracketedNote(text));
+  let { isBeforeTag } = context;
   for (;;) {
     const suffixIndex =
-      findParenthesizedNote(title, context) ?? findDescriptor(title, context);
+      findParenthesizedNote(title, context) ??
+      findDescriptor(title, { ...context, isBeforeTag });
     if (!suffixIndex) return title;
     const remainder = trimPunctuation(title.slice(0, suffixIndex));
     if (FUNCTION_WORDS.has(getLastWord(remainder).toLowerCase())) return title;
+    isBeforeTag ||= TRACK_WORDS.has(getLastWord(title).toLowerCase());
     title = remainder;
   }
 }
@@ -45,11 +51,7 @@ function findParenthesizedNote(
   if (!match) return undefined;
   const word = getLastWord(match[1] ?? '').toLowerCase();
   const isNote =
-    isReleaseName ||
-    word === '' ||
-    DESCRIPTORS.has(word) ||
-    UPPER_CASE_DESCRIPTORS.has(word) ||
-    POSITIONAL_DESCRIPTORS.has(word);
+    isReleaseName || word === '' || isListedWord(word) || CRC32.test(word);
   return isNote ? match.index : undefined;
 }
 
@@ -71,13 +73,23 @@ function isDescriptor(
 ): boolean {
   const key = word.toLowerCase();
   if (DESCRIPTORS.has(key)) return true;
+  if (key.includes('-'))
+    return isReleaseName && key.split('-').every(isListedWord);
   if (UPPER_CASE_DESCRIPTORS.has(key)) return hasTagCase(word, precedingText);
   if (!POSITIONAL_DESCRIPTORS.has(key)) return false;
   if (hasTagCase(word, precedingText)) return true;
 
-  // Only German releases state their language before the year.
-  const isInTagPosition = isBeforeTag || (isReleaseName && key === 'german');
+  const isInTagPosition =
+    isBeforeTag || (isReleaseName && PRE_YEAR_DESCRIPTORS.has(key));
   return isInTagPosition && !ARTICLE_AND_ADJECTIVE.test(precedingText);
+}
+
+function isListedWord(key: string): boolean {
+  return (
+    DESCRIPTORS.has(key) ||
+    UPPER_CASE_DESCRIPTORS.has(key) ||
+    POSITIONAL_DESCRIPTORS.has(key)
+  );
 }
 
 /** Matches "LIMITED" and "LiMiTED", unless the whole title is in capitals. */
