@@ -3,7 +3,7 @@ import type { Cast } from '@/services/cast/createCastHolder';
 import type { SessionConnector } from './createSessionConnector';
 import { fetchMediaStatus, getFilmState } from './mediaStatus';
 
-/** Disconnects from `deviceId`, and stops its receiver unless that could hold another sender's media. */
+/** Disconnects from `device`, and stops its receiver unless that could hold another sender's media. */
 export async function stopOwnMedia(
   connector: SessionConnector,
   { device, ownUrls }: Cast,

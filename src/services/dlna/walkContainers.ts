@@ -1,6 +1,7 @@
 import type { ScannedFile } from '@/domain/film';
 import { findExtras } from '@/domain/filmExtras';
 import { isSystemEntry } from '@/domain/videoFile';
+import { addIfAbsent } from '../addIfAbsent';
 import { assertWithinLimit } from '../assertWithinLimit';
 import { getFileKey, listDistinctFiles } from './fileIdentity';
 import type { DlnaContainer, DlnaListing } from './types';
@@ -106,11 +107,4 @@ function listFilms(contents: ContainerContent[]): ScannedFile[] {
   return contents
     .flatMap(content => content.films)
     .filter(film => !extraKeys.has(getFileKey(film)));
-}
-
-/** Returns true if `key` was not yet in `keys`. */
-function addIfAbsent(keys: Set<string>, key: string): boolean {
-  if (keys.has(key)) return false;
-  keys.add(key);
-  return true;
 }

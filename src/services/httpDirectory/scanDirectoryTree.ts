@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 import type { NfoFields, ScannedFile } from '@/domain/film';
 import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import { getVideoMimeType } from '@/domain/videoFile';
+import { addIfAbsent } from '../addIfAbsent';
 import { throwIfAborted, waitForDelay } from '../cancellation';
 import { assertWithinLimit } from '../assertWithinLimit';
 import type { HttpClient } from '../http/types';
@@ -91,8 +92,9 @@ async function scanEntries(
     scan.options.includeSubdirectories &&
     ancestorSignatures.length < MAX_DIRECTORY_DEPTH;
   const subdirectories = canDescend ? contents.subdirectories : [];
+  // Two names that differ only in their Unicode form give the same path.
   const videos = contents.videos.filter(({ name }) =>
-    registerPath(scan, pathPrefix + name),
+    addIfAbsent(scan.relativePaths, pathPrefix + name),
   );
   scan.directoryCount += subdirectories.length;
   assertWithinLimit('directoryCount', scan.directoryCount);
@@ -182,11 +184,4 @@ async function enqueueRequest<Body>(
 /** HTTP hides symbolic links, so a cycle shows only as a listing that repeats an ancestor's. */
 function createSignature(entries: DirectoryEntry[]): string {
   return entries.map(({ name, sizeBytes }) => `${name}/${sizeBytes}`).join('/');
-}
-
-/** Returns false for a repeated path: two names can differ in their Unicode form alone. */
-function registerPath({ relativePaths }: Scan, relativePath: string): boolean {
-  if (relativePaths.has(relativePath)) return false;
-  relativePaths.add(relativePath);
-  return true;
 }

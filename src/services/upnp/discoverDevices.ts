@@ -1,5 +1,6 @@
-import { fetchDevices } from './deviceDescription';
+import { addIfAbsent } from '../addIfAbsent';
 import { runInAbortScope } from '../runInAbortScope';
+import { fetchDevices } from './deviceDescription';
 import { searchLocations, type SsdpSearch } from './ssdp';
 import type { UpnpDevice, UpnpTransport } from './types';
 
@@ -21,10 +22,8 @@ export function discoverDevices(
 
     function reportDevices(devices: UpnpDevice[]): void {
       for (const device of devices) {
-        const deviceKey = getDeviceKey(device);
-        if (signal.aborted || reportedKeys.has(deviceKey)) continue;
-        reportedKeys.add(deviceKey);
-        onDevice(device);
+        if (signal.aborted) return;
+        if (addIfAbsent(reportedKeys, getDeviceKey(device))) onDevice(device);
       }
     }
 
