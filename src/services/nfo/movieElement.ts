@@ -1,4 +1,5 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser } from 'fast-xml-parser';
+import { isWellFormedXml } from './isWellFormedXml';
 
 /**
  * A node as fast-xml-parser returns it with `preserveOrder`: text, or an
@@ -17,12 +18,9 @@ export interface XmlElement {
   children: Map<string, XmlElement[]>;
 }
 
-// Such an element cannot be malformed, and the validator is slow without a JIT.
-const PLAIN_TEXT_ELEMENT = /<([a-z]+)>[^<&]*<\/\1>\s*/g;
-
-// The `$` alternatives keep the search linear when a terminator is missing.
-const COMMENT_OR_ELEMENT =
-  /<!--[^]*?(?:-->|$)|<([^\s/<>!?]+)(?=[\s/>])(?:[^<>]*\/>|[^]*?(?:<\/\1\s*>|$))/g;
+// The `$` alternative keeps the search linear when an end tag is missing.
+const ELEMENT =
+  /<([^\s/<>!?]+)(?=[\s/>])(?:[^<>]*\/>|[^<]*(?:<[^<]*)*?(?:<\/\1\s*>|$))/g;
 
 const parser = new XMLParser({
   // Keeps the word order of a plot that contains markup.
@@ -38,14 +36,16 @@ const parser = new XMLParser({
   jPath: false,
 });
 
-/** Parses `xml`, one <movie> element, keeping the children in `tagNames`. Returns undefined if it is malformed. */
+/**
+ * Parses `xml`, one <movie> element without comments or CDATA, keeping the
+ * children in `tagNames`. Returns undefined if it is malformed.
+ */
 export function parseMovieElement(
   xml: string,
   tagNames: Set<string>,
 ): XmlElement | undefined {
   // The parser alone returns partial data for most malformed input.
-  const validation = XMLValidator.validate(xml.replace(PLAIN_TEXT_ELEMENT, ''));
-  if (validation !== true) return undefined;
+  if (!isWellFormedXml(xml)) return undefined;
   try {
     return createElement(parser.parse(selectChildren(xml, tagNames)));
   } catch {
@@ -76,7 +76,7 @@ export function getText({ text }: XmlElement): string {
 /** The cast list and other unused elements would take most of the parsing time. */
 function selectChildren(xml: string, tagNames: Set<string>): string {
   const content = xml.slice(xml.indexOf('>'));
-  return [...content.matchAll(COMMENT_OR_ELEMENT)]
+  return [...content.matchAll(ELEMENT)]
     .filter(([, tagName = '']) => tagNames.has(tagName.toLowerCase()))
     .map(([element]) => element)
     .join('');

@@ -45,6 +45,11 @@ test.each([
     `\n${declareEncoding('UTF-8')}`,
     'utf8',
   ],
+  [
+    'a <movie> in a comment',
+    '<!-- <movie><title>Old</title></movie> -->',
+    'utf8',
+  ],
   ['a comment before the root', '<!-- created on 2024-01-01 -->', 'utf8'],
 ])('reads %s', (_, prefix, encoding) => {
   expect(parseText(prefix + MOVIE, encoding)).toEqual({ title: 'Léon' });
@@ -64,6 +69,18 @@ test.each([
   ['<movie><plot>Like tt0110413</plot></movie>', { plot: 'Like tt0110413' }],
 ])('takes ids from links outside the XML in %j', (text, expected) => {
   expect(parseText(text)).toEqual(expected);
+});
+
+test('reads end tags in CDATA as text', () => {
+  const text = '<movie><plot><![CDATA[</plot></movie>]]></plot></movie>';
+
+  expect(parseText(text)).toEqual({ plot: '</plot></movie>' });
+});
+
+test('omits a title with undecodable bytes', () => {
+  const text = '<movie><title>Léon</title><year>1994</year></movie>';
+
+  expect(parseText(text, 'latin1')).toEqual({ year: 1994 });
 });
 
 test('reads the first of several <movie> elements', () => {
@@ -87,6 +104,12 @@ test.each([
   [
     'deep nesting',
     `<movie><plot>${'<i>'.repeat(5000)}${'</i>'.repeat(5000)}</plot></movie>`,
+  ],
+  ['1 MB of attributes', `<movie><a${' b="c"'.repeat(160_000)}></movie>`],
+  ['1 MB of entities', `<movie><a>${'&amp;'.repeat(190_000)}</movie>`],
+  [
+    '1 MB of unused elements',
+    `<movie><a>${'<b/>'.repeat(240_000)}</a></movie>`,
   ],
   ['1 MB of start tags', '<movie>'.repeat(140_000)],
   [

@@ -1,7 +1,7 @@
-import { readMovieFields } from './readMovieFields';
+import { parseNfo } from './parseNfo';
 
 function readFields(content) {
-  return readMovieFields(`<movie>${content}</movie>`, () => undefined);
+  return parseNfo(new TextEncoder().encode(`<movie>${content}</movie>`)) ?? {};
 }
 
 test.each([
@@ -75,6 +75,10 @@ test.each([
   ],
   [
     '<fanart>http://images/a.jpg</fanart>',
+    { backdropUrl: 'http://images/a.jpg' },
+  ],
+  [
+    '<thumb aspect="fanart">http://images/a.jpg</thumb>',
     { backdropUrl: 'http://images/a.jpg' },
   ],
   ['<thumb>file:///a.jpg</thumb><fanart>smb://nas/a.jpg</fanart>', {}],

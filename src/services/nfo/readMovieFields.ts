@@ -12,6 +12,7 @@ import { parseRuntime } from './parseRuntime';
 /** Returns the URL of the image file `fileName` beside the .nfo file, if there is one. */
 export type ImageLocator = (fileName: string) => string | undefined;
 
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const YEAR = /(?:18|19|20)\d\d/;
 const TMDB_ID = /^[1-9]\d*$/;
 const IMDB_ID = /^tt\d{7,}$/;
@@ -31,16 +32,23 @@ export function readMovieFields(
   const movie = parseMovieElement(xml, TAG_NAMES);
   if (!movie) return undefined;
   return {
-    title: getChildTexts(movie, 'title').map(collapseWhitespace)[0],
+    title: readTitle(movie),
     year: readYear(movie),
     runtimeMin: getChildTexts(movie, 'runtime').map(parseRuntime)[0],
     plot: getChildTexts(movie, 'plot', 'outline').map(unwrapLines)[0],
     genres: readGenres(movie),
     tmdbId: listIds(movie, 'tmdb').find(id => TMDB_ID.test(id)),
     imdbId: listIds(movie, 'imdb').find(id => IMDB_ID.test(id)),
-    posterUrl: resolveFirstImage(listPosters(movie), locateImage),
+    posterUrl: resolveFirstImage(listThumbs(movie, 'poster'), locateImage),
     backdropUrl: resolveFirstImage(listBackdrops(movie), locateImage),
   };
+}
+
+/** A title with undecodable bytes would replace a readable one and make the search fail. */
+function readTitle(movie: XmlElement): string | undefined {
+  return getChildTexts(movie, 'title')
+    .map(collapseWhitespace)
+    .find(title => !title.includes(REPLACEMENT_CHARACTER));
 }
 
 function readYear(movie: XmlElement): number | undefined {
@@ -77,17 +85,18 @@ function listIds(movie: XmlElement, provider: 'tmdb' | 'imdb'): string[] {
   ];
 }
 
-function listPosters(movie: XmlElement): string[] {
+function listThumbs(movie: XmlElement, aspect: 'poster' | 'fanart'): string[] {
   return getChildren(movie, 'thumb')
-    .filter(({ attributes }) => (attributes.aspect || 'poster') === 'poster')
+    .filter(({ attributes }) => (attributes.aspect || 'poster') === aspect)
     .map(getText);
 }
 
 function listBackdrops(movie: XmlElement): string[] {
-  return getChildren(movie, 'fanart').flatMap(fanart => {
+  const references = getChildren(movie, 'fanart').flatMap(fanart => {
     const thumbs = getChildTexts(fanart, 'thumb');
     return thumbs.length > 0 ? thumbs : [getText(fanart)];
   });
+  return [...references, ...listThumbs(movie, 'fanart')];
 }
 
 function resolveFirstImage(
