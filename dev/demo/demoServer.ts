@@ -102,7 +102,11 @@ function sendDirectoryListing(
   const { size } = statSync(path.join(ASSET_DIRECTORY, CLIP_FILE_NAME));
   response.setHeader('Content-Type', 'text/html; charset=utf-8');
   response.end(
-    renderDirectoryListing(directoryPath, listEntryNames(directoryPath), size),
+    renderDirectoryListing(
+      directoryPath,
+      listEntryNames(directoryPath),
+      () => size,
+    ),
   );
 }
 

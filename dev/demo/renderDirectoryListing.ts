@@ -6,7 +6,7 @@ const MODIFICATION_TIME = '01-Mar-2025 20:15';
 export function renderDirectoryListing(
   directoryPath: string,
   entryNames: string[],
-  fileSizeBytes: number,
+  getSizeBytes: (fileName: string) => number,
 ): string {
   const title = `Index of ${escapeHtml(directoryPath)}`;
   const sortedNames = [...entryNames].sort();
@@ -20,7 +20,7 @@ export function renderDirectoryListing(
       .map(name => renderRow(name, '-')),
     ...sortedNames
       .filter(name => !name.endsWith('/'))
-      .map(name => renderRow(name, String(fileSizeBytes))),
+      .map(name => renderRow(name, String(getSizeBytes(name)))),
     '</pre><hr></body>',
     '</html>',
   ].join('\r\n');

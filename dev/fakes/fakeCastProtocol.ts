@@ -24,8 +24,13 @@ export class FakeCastProtocol extends FakePlayer implements GoogleCastProtocol {
   ): Promise<ReceiverStatus | undefined> {
     await this.applyFaults();
     const { state, positionSec, durationSec, volume } = this;
-    if (state === 'idle' || this.media?.url !== streamUrl) return undefined;
-    return { state, positionSec, durationSec, volume };
+    if (this.media?.url !== streamUrl) return undefined;
+    return {
+      state: state === 'idle' ? 'ended' : state,
+      positionSec,
+      durationSec,
+      volume,
+    };
   }
 
   /** Behaves as if the viewer chose the first device in Google's dialog. */

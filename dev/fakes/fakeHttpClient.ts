@@ -8,6 +8,7 @@ import type {
   HttpRequest,
   HttpResponse,
 } from '@/services/http/types';
+import { renderDirectoryListing } from '../demo/renderDirectoryListing';
 import { FaultInjector } from './faultInjector';
 
 /** By relative path: a file's text, or the size in bytes of a file that has none. */
@@ -82,17 +83,14 @@ export class FakeHttpClient extends FaultInjector implements HttpClient {
 
 /** Returns an empty string if `directoryPath` does not exist. */
 function renderListing(files: FakeFiles, directoryPath: string): string {
-  const rows = new Set<string>();
-  for (const [path, content] of Object.entries(files)) {
-    if (!path.startsWith(directoryPath)) continue;
-    const [name = '', childName] = path.slice(directoryPath.length).split('/');
-    const isDirectory = childName !== undefined;
-    const href = encodeURIComponent(name) + (isDirectory ? '/' : '');
-    const sizeBytes = typeof content === 'number' ? content : content.length;
-    rows.add(
-      `<a href="${href}">${href}</a>   01-Jan-2024 12:00   ${isDirectory ? '-' : sizeBytes}\r\n`,
-    );
-  }
-  if (rows.size === 0 && directoryPath !== '') return '';
-  return `<html><head><title>Index of /</title></head><body><h1>Index of /</h1><hr><pre><a href="../">../</a>\r\n${[...rows].join('')}</pre><hr></body></html>`;
+  const entryNames = new Set(
+    Object.keys(files)
+      .filter(path => path.startsWith(directoryPath))
+      .map(path => path.slice(directoryPath.length).replace(/\/.*/, '/')),
+  );
+  if (entryNames.size === 0 && directoryPath !== '') return '';
+  return renderDirectoryListing(`/${directoryPath}`, [...entryNames], name => {
+    const content = files[directoryPath + name] ?? '';
+    return typeof content === 'number' ? content : content.length;
+  });
 }

@@ -36,6 +36,8 @@ const FAILURE_TEXTS: Record<
   pinnedContainerMissing:
     'The pinned folder is no longer on the server. Pin another folder.',
   filmMissing: 'This film is no longer on the server.',
+  filmNotInLibrary:
+    'This film isn’t in your library. Open it again from its source.',
   permissionDenied: 'Reelbeam isn’t allowed to use the local network.',
   playbackFailed:
     'The film stopped loading. Check the connection to the server and try again.',

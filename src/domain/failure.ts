@@ -18,6 +18,7 @@ type SourceFailureKind =
   | 'notMediaServer'
   | 'pinnedContainerMissing'
   | 'filmMissing'
+  | 'filmNotInLibrary'
   | 'permissionDenied';
 
 type PlaybackFailureKind =

@@ -22,11 +22,11 @@ const SORT_NUMBER_WIDTH = 6;
 export function createLibraryEntry(
   film: FilmRecord,
   metadata: Metadata,
-  externalId: string | undefined,
+  manualMatchId: string | undefined,
 ): LibraryEntry {
   return {
     filmId: film.id,
-    externalId,
+    externalId: manualMatchId ?? film.metadataId,
     addedAt: film.addedAt,
     metadata,
     year: metadata.year,

@@ -10,7 +10,7 @@ export function insertEntries(
 ): LibraryEntry[] {
   const merged: LibraryEntry[] = [];
   let startIndex = 0;
-  for (const newEntry of [...newEntries].sort(compareTitles)) {
+  for (const newEntry of [...newEntries].sort(compareEntries)) {
     const endIndex = findSortedIndex(entriesByTitle, newEntry);
     for (const entry of entriesByTitle.slice(startIndex, endIndex))
       merged.push(entry);
@@ -41,7 +41,7 @@ function findSortedIndex(
   while (lowIndex < highIndex) {
     const middleIndex = Math.floor((lowIndex + highIndex) / 2);
     const middleEntry = entriesByTitle[middleIndex];
-    if (middleEntry && compareTitles(middleEntry, entry) < 0) {
+    if (middleEntry && compareEntries(middleEntry, entry) < 0) {
       lowIndex = middleIndex + 1;
     } else {
       highIndex = middleIndex;
@@ -50,7 +50,7 @@ function findSortedIndex(
   return lowIndex;
 }
 
-function compareTitles(a: LibraryEntry, b: LibraryEntry): number {
+function compareEntries(a: LibraryEntry, b: LibraryEntry): number {
   if (a.sortTitle !== b.sortTitle) return a.sortTitle < b.sortTitle ? -1 : 1;
   return getYear(a) - getYear(b) || (a.filmId < b.filmId ? -1 : 1);
 }

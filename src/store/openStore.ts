@@ -68,8 +68,8 @@ export async function openStore(services: StoreServices): Promise<AppStore> {
   addPlaybackListeners(startListening);
   addCastListeners(startListening);
 
-  const subscriptions = subscribeToServices(services, dispatch);
   dispatch(storeOpened());
+  const subscriptions = subscribeToServices(services, dispatch);
 
   function close(): void {
     subscriptions.forEach(unsubscribe => unsubscribe());

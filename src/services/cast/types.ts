@@ -3,7 +3,8 @@ import type { Unsubscribe } from '../emitter';
 import type { PlaybackController, PlaybackMedia } from '../playback/types';
 
 export interface ReceiverStatus {
-  state: 'buffering' | 'playing' | 'paused';
+  /** `ended` means that the receiver played the film to its end. */
+  state: 'buffering' | 'playing' | 'paused' | 'ended';
   positionSec: number;
   durationSec?: number;
   volume?: number;

@@ -93,3 +93,21 @@ test('Reconnect casts again at the last position if the TV has stopped', async (
 
   expect(app.player.media.startPositionSec).toBe(600);
 });
+
+test('a film that the TV finished while the app was closed is watched', async () => {
+  const firstLaunch = await startPlayback('googleCast');
+  firstLaunch.store.close();
+  firstLaunch.player.advanceTime(Infinity);
+
+  expect(getFilm(await relaunchStore(firstLaunch)).watched).toBe(true);
+});
+
+test('rejoins a lost TV when Wi-Fi returns', async () => {
+  const app = await startPlayback('googleCast');
+  app.player.emitEvent(CONNECTION_LOST_EVENT);
+
+  app.networkMonitor.setConnectionType('lan');
+  await runBackgroundWork();
+
+  expect(getSession(app).state).toBe('playing');
+});

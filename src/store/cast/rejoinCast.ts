@@ -1,5 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { getFailure } from '@/domain/failure';
+import { setWatched } from '../filmUserData/thunks';
 import { savePosition } from '../playback/savePosition';
 import { transferPlayback } from '../playback/session';
 import {
@@ -16,7 +17,7 @@ import { castSaved, selectSavedCast } from './savedCastSlice';
 export function rejoinCast(): AsyncAppThunk {
   return async (dispatch, getState) => {
     const session = selectCastSession(getState());
-    if (session?.state === 'connecting') return;
+    if (session?.state === 'connecting' || session?.state === 'ended') return;
     if (session?.failure && session.failure.kind !== 'connectionLost') return;
 
     const outcome = await dispatch(rejoinReceiver());
@@ -34,7 +35,7 @@ export function reconnectCast(): AsyncAppThunk {
   };
 }
 
-type RejoinOutcome = 'rejoined' | 'notPlaying' | 'unknown';
+type RejoinOutcome = 'rejoined' | 'ended' | 'notPlaying' | 'unknown';
 
 /** Takes over the status of the saved cast's receiver, without reloading the film. */
 function rejoinReceiver(): AsyncAppThunk<RejoinOutcome> {
@@ -50,15 +51,20 @@ function rejoinReceiver(): AsyncAppThunk<RejoinOutcome> {
         ),
       );
       if (!status) return 'notPlaying';
+      if (status.state === 'ended') {
+        dispatch(sessionEnded());
+        if (item.filmId) dispatch(setWatched(item.filmId, true));
+        return 'ended';
+      }
 
-      const hasStarted = status.positionSec > 0;
+      const savesPosition = status.positionSec > 0;
       dispatch(
         sessionStarted({
           ...status,
           item,
           device,
           isLoadRequested: true,
-          hasStarted,
+          savesPosition,
         }),
       );
       dispatch(castSaved(savedCast));

@@ -1,7 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { SavedCast } from '@/domain/cast';
 import { getSourceId } from '@/domain/film';
-import { sessionEnded, sessionStarted } from '../playback/slice';
+import {
+  sessionEnded,
+  sessionStarted,
+  sessionUpdated,
+} from '../playback/slice';
 import { sourceRemoved } from '../sources/slice';
 
 export const savedCastSlice = createSlice({
@@ -15,6 +19,9 @@ export const savedCastSlice = createSlice({
       state?.item.filmId && getSourceId(state.item.filmId) === sourceId
         ? null
         : state,
+    );
+    builder.addCase(sessionUpdated, (state, { payload }) =>
+      payload.state === 'ended' ? null : state,
     );
     builder.addMatcher(isAnyOf(sessionStarted, sessionEnded), () => null);
   },

@@ -36,7 +36,7 @@ export const castSlice = createSlice({
     castPromptClosed(state) {
       state.prompt = undefined;
     },
-    devicePreselected: (_, action: PayloadAction<CastDevice>) => ({
+    devicePreselected: (_, action: PayloadAction<CastDevice | undefined>) => ({
       preselectedDevice: action.payload,
     }),
   },

@@ -1,8 +1,12 @@
 import type { CastDevice } from '@/domain/cast';
 import { mayCastWithoutSound } from '@/domain/mediaFormat';
 import { selectMediaFormat } from '../catalog/selectors';
-import { playFilm, transferPlayback } from '../playback/session';
-import { isControllable, selectSession } from '../playback/slice';
+import { playFilm, stopPlayback, transferPlayback } from '../playback/session';
+import {
+  isControllable,
+  selectCastSession,
+  selectSession,
+} from '../playback/slice';
 import { snackbarShown } from '../snackbar/slice';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import {
@@ -19,7 +23,9 @@ export function chooseCastDevice(
 ): AppThunk<boolean> {
   return (dispatch, getState) => {
     const session = selectSession(getState());
-    const filmId = request.filmId ?? session?.item.filmId;
+    const playingFilmId =
+      session?.state === 'ended' ? undefined : session?.item.filmId;
+    const filmId = request.filmId ?? playingFilmId;
     if (!filmId) {
       dispatch(devicePreselected(device));
       dispatch(
@@ -64,4 +70,11 @@ export function startCast(
   return filmId
     ? playFilm(filmId, { device, startPositionSec })
     : transferPlayback(device);
+}
+
+export function disconnectCast(): AppThunk {
+  return (dispatch, getState) => {
+    if (selectCastSession(getState())) dispatch(stopPlayback());
+    dispatch(devicePreselected(undefined));
+  };
 }

@@ -27,8 +27,7 @@ export function selectFilm(state: RootState, filmId: string): Film | undefined {
 
   const userData = selectFilmUserData(state, filmId);
   const manualMatchId = userData?.manualMatchId;
-  const externalId = manualMatchId ?? record.metadataId;
-  const movie = externalId ? selectMovie(state, externalId) : undefined;
+  const movie = getMatchedMovie(state.catalog.movies, record, manualMatchId);
   const cached = filmCache.get(record);
   if (cached && cached.movie === movie && cached.userData === userData) {
     return cached.film;
@@ -43,6 +42,15 @@ export function selectFilm(state: RootState, filmId: string): Film | undefined {
   };
   filmCache.set(record, { movie, userData, film });
   return film;
+}
+
+export function getMatchedMovie(
+  movies: Table<MovieRecord>,
+  film: FilmRecord,
+  manualMatchId: string | undefined,
+): MovieRecord | undefined {
+  const externalId = manualMatchId ?? film.metadataId;
+  return externalId ? getRow(movies, externalId) : undefined;
 }
 
 export function listSourceFilms(

@@ -40,15 +40,21 @@ export function listChangedKeys<Row>(
   newTable: Table<Row>,
 ): string[] {
   return concatArrays(
-    newTable.map((newShard, shardIndex) => {
-      const oldShard = oldTable[shardIndex] ?? {};
-      if (oldShard === newShard) return [];
-      return [
-        ...Object.keys(newShard).filter(key => newShard[key] !== oldShard[key]),
-        ...Object.keys(oldShard).filter(key => !(key in newShard)),
-      ];
-    }),
+    newTable.map((newShard, shardIndex) =>
+      listChangedRecordKeys(oldTable[shardIndex] ?? {}, newShard),
+    ),
   );
+}
+
+export function listChangedRecordKeys(
+  oldRecord: Record<string, unknown>,
+  newRecord: Record<string, unknown>,
+): string[] {
+  if (oldRecord === newRecord) return [];
+  return [
+    ...Object.keys(newRecord).filter(key => newRecord[key] !== oldRecord[key]),
+    ...Object.keys(oldRecord).filter(key => !(key in newRecord)),
+  ];
 }
 
 /** A key with its new row, or with undefined to delete the row. */

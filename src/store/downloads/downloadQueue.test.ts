@@ -1,99 +1,20 @@
 import {
+  drainQueue,
+  getDownload,
+  getStates,
+  startTwoDownloads,
+} from '@test/support/testDownloads';
+import {
   ALIEN,
   ALIEN_ID,
   createScannedLibrary,
-  getFilm,
-  JAWS,
   JAWS_ID,
   relaunchStore,
   runBackgroundWork,
 } from '@test/support/testStore';
-import { catalogChanged } from '../catalog/slice';
-import { selectFilmDownload } from './selectors';
 import { downloadCancelled } from './slice';
-import { selectDownloadProgress, selectSpaceShortage } from './statusSlice';
+import { selectDownloadProgress } from './statusSlice';
 import { requestDownload } from './thunks';
-
-function getDownload({ store }, filmId = ALIEN_ID) {
-  return selectFilmDownload(store.getState(), filmId);
-}
-
-function getStates({ store }) {
-  return store.getState().downloads.map(download => download.state);
-}
-
-/** Alien is 40% transferred, and Jaws waits. Each film has 1 GB and takes 10 s. */
-async function startTwoDownloads() {
-  const app = await createScannedLibrary([ALIEN, JAWS]);
-  app.downloadFiles.stepCount = 10;
-  app.downloadFiles.setDelay(1000);
-  await app.store.dispatch(requestDownload(ALIEN_ID));
-  await app.store.dispatch(requestDownload(JAWS_ID));
-  await jest.advanceTimersByTimeAsync(4000);
-  return app;
-}
-
-function drainQueue() {
-  return jest.advanceTimersByTimeAsync(120_000);
-}
-
-describe('the space check', () => {
-  test.each([
-    [1_100_000_000, ['done']],
-    [1_099_999_999, []],
-  ])(
-    'with %d free bytes, a 1 GB film gives the records %j',
-    async (freeBytes, expected) => {
-      const app = await createScannedLibrary([ALIEN]);
-      app.downloadFiles.capacityBytes = freeBytes;
-
-      await app.store.dispatch(requestDownload(ALIEN_ID));
-      await drainQueue();
-
-      expect(getStates(app)).toEqual(expected);
-    },
-  );
-
-  test('counts the downloads that are already queued', async () => {
-    const { store, downloadFiles } = await createScannedLibrary([ALIEN, JAWS]);
-    downloadFiles.capacityBytes = 2_000_000_000;
-    downloadFiles.hangAfter(0);
-
-    await store.dispatch(requestDownload(ALIEN_ID));
-    await store.dispatch(requestDownload(JAWS_ID));
-
-    expect(selectSpaceShortage(store.getState())).toEqual({
-      requiredBytes: 1_100_000_000,
-      availableBytes: 1_000_000_000,
-    });
-  });
-
-  test('asks the server for a size that the listing did not give', async () => {
-    const app = await createScannedLibrary([ALIEN]);
-    const filmWithoutSize = { ...getFilm(app), sizeBytes: undefined };
-    app.store.dispatch(
-      catalogChanged({ films: [[ALIEN_ID, filmWithoutSize]] }),
-    );
-    app.mediaFileClient.sizeBytes = 70_000_000_000;
-
-    await app.store.dispatch(requestDownload(ALIEN_ID));
-
-    expect(selectSpaceShortage(app.store.getState()).requiredBytes).toBe(
-      70_100_000_000,
-    );
-  });
-
-  test('is repeated when a queued download starts', async () => {
-    const app = await startTwoDownloads();
-
-    app.downloadFiles.capacityBytes = 1_500_000_000;
-    await drainQueue();
-
-    expect(getDownload(app, JAWS_ID).error).toBe(
-      'There isn’t enough space on this device.',
-    );
-  });
-});
 
 test('runs one download at a time', async () => {
   expect(getStates(await startTwoDownloads())).toEqual(['running', 'queued']);
@@ -226,4 +147,17 @@ test('fails a download that ends one byte short of the response’s length', asy
 
   expect(getStates(app)).toEqual(['failed']);
   expect(app.downloadFiles.listFileNames()).toEqual([]);
+});
+
+test('the queue waits while the device is offline', async () => {
+  const app = await startTwoDownloads();
+  app.networkMonitor.setConnectionType('none');
+  app.downloadFiles.setFailure({ kind: 'unreachable' });
+  await drainQueue();
+
+  app.downloadFiles.clearFaults();
+  app.networkMonitor.setConnectionType('lan');
+  await drainQueue();
+
+  expect(getStates(app)).toEqual(['failed', 'done']);
 });

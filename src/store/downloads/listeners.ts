@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { storeOpened } from '../app/slice';
+import { connectionChanged, storeOpened } from '../app/slice';
 import type { StartListening } from '../types';
 import { recoverDownloads } from './recoverDownloads';
 import { runDownload } from './runDownload';
@@ -14,10 +14,10 @@ export function addDownloadListeners(startListening: StartListening): void {
     effect: (_, { dispatch }) => dispatch(recoverDownloads()),
   });
 
-  // The stored records are the queue, so it continues after a relaunch.
+  // The stored records are the queue, so it continues once a launch has reported its connection.
   let isQueueRunning = false;
   startListening({
-    matcher: isAnyOf(storeOpened, downloadQueued),
+    matcher: isAnyOf(connectionChanged, downloadQueued),
     effect: async (_, { dispatch, getState, extra, signal }) => {
       let download = selectNextDownload(getState());
       if (isQueueRunning || !download) return;

@@ -127,3 +127,12 @@ describe('deleting the source', () => {
     expect(downloadFiles.listFileNames()).toEqual([]);
   });
 });
+
+test('a download follows its film to another directory', async () => {
+  const app = await createLibraryWithDownloads();
+  await rescanLibrary(app, [`Horror/${ALIEN}`]);
+
+  await app.store.dispatch(playFilm(`id1/Horror/${ALIEN}`));
+
+  expect(app.videoPlayer.media.url).toBe(app.fileUri);
+});

@@ -8,7 +8,7 @@ import { transferFile } from '@/services/files/transferFile';
 import type { TransferProgress } from '@/services/files/types';
 import { runCancellable } from '../runCancellable';
 import { sourceRemoved } from '../sources/slice';
-import { resolveStream } from '../stream/thunks';
+import { resolveStream } from '../stream/resolveStream';
 import type { AppDispatch, AsyncAppThunk } from '../types';
 import {
   downloadCancelled,

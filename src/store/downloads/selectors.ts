@@ -1,6 +1,7 @@
 import { type Download, isActiveDownload } from '@/domain/download';
 import { isSameFileName } from '@/domain/downloadFileName';
 import { getSourceId } from '@/domain/film';
+import { selectIsOffline } from '../app/slice';
 import { createAppSelector } from '../createAppSelector';
 import type { RootState } from '../types';
 import { selectDownloadProgress, selectLocalFiles } from './statusSlice';
@@ -61,6 +62,8 @@ export function selectOutstandingBytes(state: RootState): number {
   return outstandingBytes;
 }
 
+/** The queue waits while the device is offline. */
 export function selectNextDownload(state: RootState): Download | undefined {
+  if (selectIsOffline(state)) return undefined;
   return selectDownloads(state).find(download => download.state === 'queued');
 }

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { type Download, isActiveDownload } from '@/domain/download';
 import { getSourceId } from '@/domain/film';
+import { storeOpened } from '../app/slice';
+import { filmsMoved } from '../filmUserData/slice';
 import { sourceRemoved } from '../sources/slice';
 
 const initialState: Download[] = [];
@@ -45,6 +47,17 @@ export const downloadsSlice = createSlice({
     },
   },
   extraReducers: builder => {
+    builder.addCase(storeOpened, state =>
+      state.filter(download => download.state !== 'cancelled'),
+    );
+    builder.addCase(filmsMoved, (state, { payload: moves }) => {
+      for (const download of state) {
+        const move = moves.find(
+          ({ oldFilmId }) => oldFilmId === download.filmId,
+        );
+        if (move) download.filmId = move.newFilmId;
+      }
+    });
     builder.addCase(sourceRemoved, (state, { payload: sourceId }) =>
       state.filter(({ filmId }) => getSourceId(filmId) !== sourceId),
     );

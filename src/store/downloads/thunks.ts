@@ -7,7 +7,7 @@ import { formatTitleWithYear } from '@/domain/formatting';
 import { getVideoMimeType, removeVideoExtension } from '@/domain/videoFile';
 import { selectFilm, selectFilmRecord } from '../catalog/selectors';
 import { reportError } from '../snackbar/thunks';
-import { resolveStream } from '../stream/thunks';
+import { resolveStream } from '../stream/resolveStream';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import {
   selectDownloads,

@@ -27,6 +27,7 @@ export const filmUserDataSlice = createSlice({
     },
     filmsMoved(state, action: PayloadAction<FilmMove[]>) {
       for (const { oldFilmId, newFilmId } of action.payload) {
+        if (!state[oldFilmId]) continue;
         state[newFilmId] = { ...state[oldFilmId], ...state[newFilmId] };
         delete state[oldFilmId];
       }

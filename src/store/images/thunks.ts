@@ -3,7 +3,7 @@ import { downloadImage } from '@/services/files/downloadImage';
 import { catalogChanged } from '../catalog/slice';
 import { createDeletions, listKeys, listRows } from '../catalog/table';
 import { runCancellable } from '../runCancellable';
-import { createRemoteFile } from '../sources/credentials';
+import { authorizeUrl } from '../sources/credentials';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { imageCacheCleared } from './actions';
 import {
@@ -42,7 +42,7 @@ export function cacheImage(
     const localPath = `${Date.now()}-${createId()}`;
     const bytes = await dispatch(
       runCancellable(imageCacheCleared.match, async signal => {
-        const image = await dispatch(createRemoteFile(url));
+        const image = await dispatch(authorizeUrl(url));
         return downloadImage(imageFiles, image, localPath, signal);
       }),
     );

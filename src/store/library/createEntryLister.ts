@@ -3,8 +3,10 @@ import { createLibraryEntry, type LibraryEntry } from '@/domain/libraryEntry';
 import type { MovieRecord } from '@/domain/metadata';
 import { resolveMetadata } from '@/domain/resolveMetadata';
 import { insertEntries, removeEntries } from '@/domain/sortEntries';
+import { getMatchedMovie } from '../catalog/selectors';
 import {
   getRow,
+  listChangedRecordKeys,
   listChangedKeys,
   listRows,
   type Table,
@@ -45,7 +47,7 @@ function updateEntries(
   );
   const changedFilmIds = new Set([
     ...listChangedKeys(previous.films, inputs.films),
-    ...listChangedKeys([previous.manualMatchIds], [inputs.manualMatchIds]),
+    ...listChangedRecordKeys(previous.manualMatchIds, inputs.manualMatchIds),
   ]);
 
   if (changedMovieIds.size > 0) {
@@ -55,6 +57,7 @@ function updateEntries(
     }
   }
 
+  // The old entries are created again because their sort keys locate them by binary search.
   const createChangedEntries = (version: Inputs): LibraryEntry[] =>
     createEntries(
       [...changedFilmIds].flatMap(
@@ -76,13 +79,12 @@ function createEntries(
     .filter(film => film.sourceId === sourceId)
     .map(film => {
       const manualMatchId = manualMatchIds[film.id];
-      const externalId = manualMatchId ?? film.metadataId;
-      const movie = externalId ? getRow(movies, externalId) : undefined;
+      const movie = getMatchedMovie(movies, film, manualMatchId);
       const metadata = resolveMetadata(
         film,
         movie,
         manualMatchId !== undefined,
       );
-      return createLibraryEntry(film, metadata, externalId);
+      return createLibraryEntry(film, metadata, manualMatchId);
     });
 }

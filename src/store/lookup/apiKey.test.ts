@@ -61,3 +61,12 @@ test('reports a missing key once the stored one is removed', async () => {
 
   expect(selectApiKeyStatus(store.getState())).toBe('missing');
 });
+
+test('recovers from a failed read of the secret store', async () => {
+  const fakes = createTestFakes();
+  fakes.secretStore.setFailure({ kind: 'unexpected' }, 1);
+
+  const app = await createScannedLibrary([ALIEN], { fakes });
+
+  expect(getFilm(app).metadata.matchState).toBe('matched');
+});

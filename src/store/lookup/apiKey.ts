@@ -1,6 +1,7 @@
 import { ServiceError } from '@/domain/failure';
 import type { MovieDbOptions } from '@/services/movieDb/types';
 import { selectLanguage } from '../settings/slice';
+import { reportError } from '../snackbar/thunks';
 import type { AsyncAppThunk } from '../types';
 import { apiKeyLoaded } from './slice';
 
@@ -44,7 +45,11 @@ export function saveApiKey(
 
 export function removeApiKey(): AsyncAppThunk {
   return async (dispatch, _getState, { secretStore }) => {
-    await secretStore.removeItem(SECRET_KEY);
-    await dispatch(loadApiKeyStatus());
+    try {
+      await secretStore.removeItem(SECRET_KEY);
+      await dispatch(loadApiKeyStatus());
+    } catch (error) {
+      dispatch(reportError(error));
+    }
   };
 }

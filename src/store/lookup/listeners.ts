@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { selectIsOffline, storeOpened } from '../app/slice';
+import { appForegrounded, selectIsOffline, storeOpened } from '../app/slice';
 import { browsedFilmsOpened } from '../browse/slice';
 import { scanFailed, scanSucceeded } from '../scan/slice';
 import { languageChanged } from '../settings/slice';
@@ -17,8 +17,13 @@ import {
 
 export function addLookupListeners(startListening: StartListening): void {
   startListening({
-    actionCreator: storeOpened,
-    effect: (_, { dispatch }) => dispatch(loadApiKeyStatus()),
+    matcher: isAnyOf(storeOpened, appForegrounded, scanSucceeded),
+    effect: async (_, { dispatch, getState }) => {
+      if (selectApiKeyStatus(getState()) !== 'unknown') return;
+      await dispatch(loadApiKeyStatus()).catch(() => {
+        // The secret store can be briefly unavailable. The next action tries again.
+      });
+    },
   });
 
   // Each of these changes which films are due or whether lookups can run, so it replaces the current run.

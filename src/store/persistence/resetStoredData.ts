@@ -1,9 +1,11 @@
+import { createChunkedStorage } from '@/services/storage/chunkedStorage';
 import type { KeyValueStorage } from '@/services/storage/types';
 import { deleteCatalog } from './catalogStorage';
 import { deleteUserData } from './userData';
 
-/** Makes the next launch a first launch. Only the viewer's confirmed choice may lead here. */
+/** Deletes the user data and the catalog. Only the viewer's confirmed choice may lead here. */
 export async function resetStoredData(storage: KeyValueStorage): Promise<void> {
-  await deleteCatalog(storage);
-  await deleteUserData(storage);
+  const chunkedStorage = createChunkedStorage(storage);
+  await deleteCatalog(chunkedStorage);
+  await deleteUserData(chunkedStorage);
 }

@@ -29,7 +29,8 @@ const userDataSchema = z.object({
   settings: settingsSchema,
   filmUserData: z.record(z.string(), filmUserDataSchema),
   downloads: z.array(downloadSchema),
-  savedCast: savedCastSchema.nullable(),
+  // An invalid value costs only a rejoin, so it does not block the launch.
+  savedCast: savedCastSchema.nullable().catch(null),
 });
 
 // Data from a later release is refused, since opening it would drop its new fields.

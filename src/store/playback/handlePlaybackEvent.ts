@@ -41,6 +41,11 @@ export function handlePlaybackEvent(
         dispatch(sessionUpdated({ volume: event.volume }));
         break;
       case 'warning':
+        if (event.failure.kind === 'seekUnsupported') {
+          dispatch(
+            sessionUpdated({ minSavedPositionSec: session.positionSec }),
+          );
+        }
         dispatch(snackbarShown(describeFailure(event.failure)));
         break;
       case 'stopped':
@@ -65,7 +70,7 @@ function getProgressChanges(
   return {
     positionSec,
     durationSec,
-    hasStarted: true,
+    savesPosition: true,
     seekRequestedAt: undefined,
   };
 }

@@ -14,7 +14,13 @@ export function addPlaybackListeners(startListening: StartListening): void {
       appBackgrounded.match(action) ||
       (sessionUpdated.match(action) &&
         isSaveDue(selectSession(previousState), selectSession(state))),
-    effect: (_, { dispatch }) => dispatch(savePosition()),
+    effect: (_, { dispatch, getState }) => {
+      dispatch(savePosition());
+      // The session can stay open, but must not overwrite the viewer's later edits.
+      const state = selectSession(getState())?.state;
+      if (state === 'ended' || state === 'error')
+        dispatch(sessionUpdated({ savesPosition: false }));
+    },
   });
 
   startListening({

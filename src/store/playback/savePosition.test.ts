@@ -6,8 +6,9 @@ import {
   relaunchStore,
   runBackgroundWork,
 } from '@test/support/testStore';
+import { setWatched } from '../filmUserData/thunks';
 import { seekToPosition } from './controls';
-import { playFilm, stopPlayback } from './session';
+import { playFilm, stopPlayback, transferPlayback } from './session';
 
 const FAILED_EVENT = { type: 'failed', failure: { kind: 'playbackFailed' } };
 
@@ -116,4 +117,30 @@ test('a seek to the end that fails does not mark the film watched', async () => 
   app.store.dispatch(stopPlayback());
 
   expect(getFilm(app).watched).toBe(false);
+});
+
+test('a TV that cannot seek to the resume position does not overwrite it', async () => {
+  const app = await startPlayback('videoPlayer');
+  app.dlnaRenderer.hangAfter(0);
+  void app.store.dispatch(transferPlayback(app.dlnaRenderer.devices[0]));
+  await runBackgroundWork();
+
+  app.dlnaRenderer.emitEvent({
+    type: 'warning',
+    failure: { kind: 'seekUnsupported' },
+  });
+  app.dlnaRenderer.emitEvent({ type: 'progress', positionSec: 4 });
+  app.store.dispatch(stopPlayback());
+
+  expect(getFilm(app).positionSec).toBe(600);
+});
+
+test('closing a failed session does not undo Mark as watched', async () => {
+  const app = await startPlayback('googleCast');
+  app.player.emitEvent(FAILED_EVENT);
+  app.store.dispatch(setWatched(ALIEN_ID, true));
+
+  app.store.dispatch(stopPlayback());
+
+  expect(getFilm(app).positionSec).toBeUndefined();
 });

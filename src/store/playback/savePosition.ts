@@ -14,10 +14,11 @@ export function savePosition(): AppThunk {
   return (dispatch, getState) => {
     const session = selectSession(getState());
     const filmId = session?.item.filmId;
-    if (!filmId || !session.hasStarted) return;
+    if (!filmId || !session.savesPosition) return;
     if (!selectSource(getState(), getSourceId(filmId))) return;
 
     const { positionSec, durationSec, seekRequestedAt } = session;
+    if (positionSec < (session.minSavedPositionSec ?? 0)) return;
     if (!isWatchedPosition(positionSec, durationSec)) {
       const changes = createResumePosition(
         positionSec,

@@ -7,7 +7,7 @@ import type { RemoteFile } from '@/services/http/types';
 import { castSaved } from '../cast/savedCastSlice';
 import { selectFilmUserData } from '../filmUserData/slice';
 import { runCancellable } from '../runCancellable';
-import { resolveStream } from '../stream/thunks';
+import { resolveStream } from '../stream/resolveStream';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { getController } from './getController';
 import { createFileItem, createFilmItem } from './playbackItem';
@@ -72,10 +72,11 @@ function startSession(
       device,
       state: 'connecting',
       positionSec,
-      durationSec: selectFilmUserData(getState(), item.filmId ?? '')
-        ?.durationSec,
+      durationSec: item.filmId
+        ? selectFilmUserData(getState(), item.filmId)?.durationSec
+        : undefined,
       isLoadRequested: false,
-      hasStarted: false,
+      savesPosition: false,
     };
     const previous = selectSession(getState());
     dispatch(savePosition());
@@ -135,7 +136,7 @@ function loadSession(
 
 /** This device prefers a download. A TV cannot read one, so it always streams. */
 function resolveItemFile(
-  { filmId = '', localPath }: PlaybackItem,
+  { filmId, localPath }: PlaybackItem,
   device: CastDevice | undefined,
   signal: AbortSignal,
 ): AsyncAppThunk<RemoteFile> {

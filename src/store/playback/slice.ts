@@ -18,8 +18,10 @@ export interface PlaybackSession {
   volume?: number;
   /** Until the player has been given this item, its events describe the previous one. */
   isLoadRequested: boolean;
-  /** Whether the player has reported a position. Until it has, none is saved. */
-  hasStarted: boolean;
+  /** True from the player's first reported position until the film ends or fails. */
+  savesPosition: boolean;
+  /** The resume position of a receiver that could not seek to it. No earlier one replaces it. */
+  minSavedPositionSec?: number;
   /** Set while `positionSec` is a seek target that the player has not confirmed. */
   seekRequestedAt?: number;
   volumeRequestedAt?: number;

@@ -5,6 +5,7 @@ import type { Source } from '@/domain/source';
 import { listSourceFilms } from '../catalog/selectors';
 import { catalogChanged } from '../catalog/slice';
 import { createDeletions, getRow, type RowChange } from '../catalog/table';
+import { selectDownloads } from '../downloads/selectors';
 import { filmsMoved, selectUserDataByFilmId } from '../filmUserData/slice';
 import type { AppThunk } from '../types';
 
@@ -59,7 +60,7 @@ export function replaceSourceFilms(scan: Scan, files: ScannedFile[]): AppThunk {
   };
 }
 
-/** Gives each file that moved within the source the user data of its old path. */
+/** Gives each file that moved within the source the user data and the download of its old path. */
 function moveUserData({
   source,
   initialFilms,
@@ -74,7 +75,11 @@ function moveUserData({
     );
     if (addedFilms.length === 0) return;
 
-    const missingFilms = Object.keys(selectUserDataByFilmId(getState()))
+    const referencedFilmIds = new Set([
+      ...Object.keys(selectUserDataByFilmId(getState())),
+      ...selectDownloads(getState()).map(download => download.filmId),
+    ]);
+    const missingFilms = [...referencedFilmIds]
       .filter(
         filmId => getSourceId(filmId) === source.id && !getRow(films, filmId),
       )

@@ -21,7 +21,7 @@ import { toggleHighlight } from '../filmUserData/thunks';
 import { playFilm } from '../playback/session';
 import { selectSource } from '../sources/slice';
 import { pinContainer } from '../sources/thunks';
-import { copyStreamUrl } from '../stream/thunks';
+import { copyStreamUrl } from '../stream/copyStreamUrl';
 
 /** "Anime" takes the id of "Films", and its film takes the URL of Alien. */
 function rebuildDatabase({ dlnaClient }, fileNames = [ALIEN]) {
@@ -71,6 +71,21 @@ describe('after the server has rebuilt its database', () => {
     expect(app.downloadFiles.requests).toMatchObject([
       { url: 'http://192.168.1.20/media/2.mp4' },
     ]);
+  });
+
+  test('a download and playback that start together both find the film', async () => {
+    const app = await createPinnedLibrary([ALIEN]);
+    rebuildDatabase(app);
+    app.dlnaClient.setDelay(100);
+
+    await app.store.dispatch(requestDownload(ALIEN_ID));
+    void app.store.dispatch(playFilm(ALIEN_ID));
+    await runBackgroundWork();
+
+    expect([
+      app.store.getState().downloads[0].state,
+      app.videoPlayer.state,
+    ]).toEqual(['done', 'playing']);
   });
 
   test('the old URL of a removed film is not copied', async () => {

@@ -34,7 +34,7 @@ export function writeCredentials(
 }
 
 /** Adds a source's credentials to `url` only if both have the same origin. */
-export function createRemoteFile(url: string): AsyncAppThunk<RemoteFile> {
+export function authorizeUrl(url: string): AsyncAppThunk<RemoteFile> {
   return async (dispatch, getState): Promise<RemoteFile> => {
     const source = findSourceOfUrl(getState(), url);
     const credentials = source && (await dispatch(readCredentials(source)));

@@ -16,8 +16,8 @@ import { toggleHighlight } from '../filmUserData/thunks';
 import { emailFilmList } from '../library/thunks';
 import { playFilm } from '../playback/session';
 import { selectSession } from '../playback/slice';
-import { copyStreamUrl } from '../stream/thunks';
-import { createRemoteFile } from './credentials';
+import { copyStreamUrl } from '../stream/copyStreamUrl';
+import { authorizeUrl } from './credentials';
 import { selectSources } from './slice';
 import { deleteSource, saveDlnaSource, saveHttpSource } from './thunks';
 
@@ -131,7 +131,7 @@ describe('the credentials of a source', () => {
   ])('do not go to %s', async url => {
     const { store } = await createProtectedLibrary();
 
-    expect(await store.dispatch(createRemoteFile(url))).toEqual({
+    expect(await store.dispatch(authorizeUrl(url))).toEqual({
       url,
       headers: {},
     });
@@ -160,6 +160,16 @@ describe('the credentials of a source', () => {
     expect(selectSession(store.getState()).failure).toEqual({
       kind: 'receiverCannotAuthenticate',
     });
+  });
+
+  test('are not sent over mobile data by an automatic rescan', async () => {
+    const { networkMonitor, httpClient } = await createProtectedLibrary();
+    httpClient.requests.length = 0;
+
+    networkMonitor.setConnectionType('cellular');
+    await runBackgroundWork();
+
+    expect(httpClient.requests).toEqual([]);
   });
 
   test('are deleted with it', async () => {
