@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
 import { appLifecycle } from '@/platform/appLifecycle';
 import { keyValueStorage } from '@/platform/keyValueStorage';
 import { createExpoVideo } from '@/platform/video/createExpoVideo';
@@ -18,6 +19,8 @@ export function createDevServices(
   fakes.sharing.copyToClipboard = async text => {
     await setStringAsync(text);
   };
+  fakes.sharing.openUrl = async url =>
+    url.startsWith('mailto:') && openURL(url);
   const services: Services = {
     ...fakes,
     appLifecycle,

@@ -15,14 +15,7 @@ export function DiscardGuard({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    // A form leaves with POP_TO once it has saved.
-    if (action.type === 'POP_TO') {
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

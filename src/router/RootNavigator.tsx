@@ -64,7 +64,6 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactNode {
             options={{
               animation: isMotionReduced ? 'none' : 'slide_from_bottom',
               gestureEnabled: false,
-              autoHideHomeIndicator: true,
             }}
           />
         </Stack.Navigator>

@@ -144,7 +144,7 @@ test('Acceptance check 9: the remote pauses the TV and advances it by 30 s', asy
 
   expect(googleCast).toMatchObject({ state: 'paused', positionSec: 130 });
   expect(
-    screen.getByRole('slider', { name: 'Position' }),
+    screen.getByRole('adjustable', { name: 'Position' }),
   ).toHaveAccessibilityValue({ text: '2:10 of 1:57:00' });
 });
 

@@ -8,11 +8,12 @@ import {
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { CastDevice } from '@/domain/cast';
-import { useAppSelector } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { usePlaybackActions } from '@/hooks/usePlaybackActions';
 import { useServices } from '@/hooks/useServices';
 import { selectCurrentDevice } from '@/store/cast/selectors';
 import type { CastRequest } from '@/store/cast/slice';
+import { disconnectCast } from '@/store/cast/thunks';
 import { colors, layout } from '@/theme/tokens';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
@@ -29,6 +30,7 @@ export function DeviceChooserSheet({
   onDismiss,
 }: DeviceChooserSheetProps): ReactNode {
   const { castService } = useServices();
+  const dispatch = useAppDispatch();
   const { castToDevice } = usePlaybackActions();
   const currentDevice = useAppSelector(selectCurrentDevice);
   const [devices, setDevices] = useState<CastDevice[]>([]);
@@ -59,6 +61,16 @@ export function DeviceChooserSheet({
           <Divider />
         </Fragment>
       ))}
+      {currentDevice && (
+        <>
+          <Row
+            icon="cast-off"
+            title={`Disconnect from ${currentDevice.name}`}
+            onPress={() => dispatch(disconnectCast())}
+          />
+          <Divider />
+        </>
+      )}
       <SearchStatusRow hasDevices={devices.length > 0} />
       <Divider />
       <NativeDialogRow />

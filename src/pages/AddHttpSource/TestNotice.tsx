@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Notice';
-import { describeFailure } from '@/domain/describeFailure';
-import { type Failure, isConnectionFailure } from '@/domain/failure';
 import type { ScannedFile } from '@/domain/film';
 import { formatCount } from '@/domain/formatting';
 import { parseFilmPath } from '@/domain/parseFilmPath';
 import type { RequestState } from '@/hooks/useRequest';
+import { FailureNotice } from './FailureNotice';
 
 const SAMPLE_TITLE_COUNT = 3;
 
@@ -63,43 +62,6 @@ function FilesNotice({ files }: { files: ScannedFile[] }): ReactNode {
       tone="success"
       title={`Found ${formatCount(files.length, 'film')}`}
       message={otherCount > 0 ? `${titles} and ${otherCount} more` : titles}
-    />
-  );
-}
-
-interface FailureNoticeProps {
-  failure: Failure;
-  hasCredentials: boolean;
-  /** Offered when the server gave no answer, since it may only be switched off. */
-  onSaveAnyway?: () => void;
-}
-
-export function FailureNotice({
-  failure,
-  hasCredentials,
-  onSaveAnyway,
-}: FailureNoticeProps): ReactNode {
-  if (failure.kind === 'unauthorized' && !hasCredentials) {
-    return (
-      <Notice
-        icon="lock"
-        tone="warning"
-        title="This folder needs a login"
-        message="It’s stored securely and only ever sent to this server."
-      />
-    );
-  }
-  return (
-    <Notice
-      icon="alert-circle"
-      tone="error"
-      title="Can’t open this folder"
-      message={describeFailure(failure)}
-      action={
-        onSaveAnyway && isConnectionFailure(failure)
-          ? { label: 'Save anyway', onPress: onSaveAnyway }
-          : undefined
-      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
@@ -15,7 +15,8 @@ import { selectScanStatus } from '@/store/scan/slice';
 import { selectSource } from '@/store/sources/slice';
 import { saveHttpSource } from '@/store/sources/thunks';
 import { SourceFields } from './SourceFields';
-import { FailureNotice, TestNotice } from './TestNotice';
+import { FailureNotice } from './FailureNotice';
+import { TestNotice } from './TestNotice';
 import { type FormValues, useSourceForm } from './useSourceForm';
 
 export function AddHttpSourcePage({
@@ -29,14 +30,19 @@ export function AddHttpSourcePage({
   );
   const isScanUnauthorized = useAppSelector(
     state =>
-      selectScanStatus(state, source?.id ?? '').failure?.kind ===
-      'unauthorized',
+      source !== undefined &&
+      selectScanStatus(state, source.id).failure?.kind === 'unauthorized',
   );
   const form = useSourceForm(source?.mode === 'http' ? source : undefined);
   const test = useRequest<ScannedFile[]>();
   const save = useRequest<string>();
   const [needsCredentials, setNeedsCredentials] = useState(isScanUnauthorized);
   const hasCredentials = !!(form.values.username || form.values.password);
+
+  const isSaved = save.request.status === 'succeeded';
+  useEffect(() => {
+    if (isSaved) navigation.popTo('Tabs', { screen: 'Library' });
+  }, [isSaved, navigation]);
 
   function resetRequests(): void {
     test.resetRequest();
@@ -84,9 +90,6 @@ export function AddHttpSourcePage({
       return dispatch(saveHttpSource(input, source?.id));
     });
     handleOutcome(outcome);
-    if (outcome.status === 'succeeded') {
-      navigation.popTo('Tabs', { screen: 'Library' });
-    }
   }
 
   return (
@@ -119,7 +122,7 @@ export function AddHttpSourcePage({
           style={styles.save}
         />
       </ActionBar>
-      <DiscardGuard hasChanges={form.isEdited} />
+      <DiscardGuard hasChanges={form.isEdited && !isSaved} />
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { describeFailure } from '@/domain/describeFailure';
+import { parseHttpUrl } from '@/domain/httpUrl';
 import { parseSourceAddress } from '@/domain/parseSourceAddress';
 import type { HttpSource } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -53,6 +54,15 @@ export function useSourceForm(
 
   function updateValues(changes: Partial<FormValues>): void {
     setValues(current => ({ ...current, ...changes }));
+    // A stored password belongs to its origin, so for another it must be typed again.
+    if (
+      editedSource &&
+      changes.address !== undefined &&
+      parseHttpUrl(changes.address)?.origin !==
+        new URL(editedSource.baseUrl).origin
+    ) {
+      setValues(current => ({ ...current, password: '' }));
+    }
     setIsEdited(true);
     setAddressError(undefined);
   }

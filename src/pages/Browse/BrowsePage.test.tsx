@@ -14,7 +14,7 @@ async function browseTo(titles) {
   return app;
 }
 
-test('lists folders before films', async () => {
+test('lists containers before films', async () => {
   await browseTo(['Video', 'Films']);
 
   const rows = screen.getAllByRole('button', { name: /items$|GB$/ });
@@ -44,14 +44,14 @@ test('the breadcrumb goes up several levels', async () => {
   expect(screen.getByRole('button', { name: 'Music' })).toBeOnTheScreen();
 });
 
-test('opens the details of a video in a folder that is not pinned', async () => {
+test('opens the details of a video in a container that is not pinned', async () => {
   await browseTo(['Video', 'Films', 'Alien']);
 
   expect(screen.getByText('1 of 10')).toBeOnTheScreen();
   expect(screen.getByText('Horror')).toBeOnTheScreen();
 });
 
-test('retries a folder that failed to open', async () => {
+test('retries a container that failed to open', async () => {
   const { dlnaClient } = await browseTo([]);
   dlnaClient.setFailure({ kind: 'timeout' });
   await pressButton(/^Video/);

@@ -63,13 +63,21 @@ test('cancels a running download', async () => {
   expect(screen.getByText('Take films with you')).toBeOnTheScreen();
 });
 
-test('shows the cause of a failure, and retries', async () => {
-  await downloadAlien(directory =>
-    directory.setFailure({ kind: 'transferInterrupted' }, 1),
-  );
-  expect(screen.getByText('The connection was cut.')).toBeOnTheScreen();
+describe('a failed download', () => {
+  const cutConnection = directory =>
+    directory.setFailure({ kind: 'transferInterrupted' }, 1);
 
-  await pressButton('Retry');
+  test('shows its cause', async () => {
+    await downloadAlien(cutConnection);
 
-  expect(screen.getByText('1979 · 1 GB')).toBeOnTheScreen();
+    expect(screen.getByText('The connection was cut.')).toBeOnTheScreen();
+  });
+
+  test('can be retried', async () => {
+    await downloadAlien(cutConnection);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('1979 · 1 GB')).toBeOnTheScreen();
+  });
 });

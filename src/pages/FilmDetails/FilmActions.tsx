@@ -9,7 +9,7 @@ import { selectIsOffline } from '@/store/app/slice';
 import { selectFilmDownload } from '@/store/downloads/selectors';
 import { requestDownload } from '@/store/downloads/thunks';
 import { toggleHighlight } from '@/store/filmUserData/thunks';
-import { copyStreamUrl } from '@/store/stream/thunks';
+import { copyStreamUrl } from '@/store/stream/copyStreamUrl';
 import { commonStyles } from '@/theme/commonStyles';
 import { colors, iconSizes, MAX_BAR_FONT_SCALE, spacing } from '@/theme/tokens';
 

@@ -31,15 +31,15 @@ async function openFirstOfManyFilms(filmCount) {
   await openFilm('Film 1');
 }
 
-test('mounts three pages in a list of 20,000 films', async () => {
+test('mounts five pages in a list of 20,000 films', async () => {
   await openFirstOfManyFilms(20_000);
 
-  await swipeToPage(1);
+  await swipeToPage(9);
 
-  expectFilmShown('Film 2', '2 of 20,000');
+  expectFilmShown('Film 10', '10 of 20,000');
   expect(
     screen.getAllByTestId('film-summary', { includeHiddenElements: true }),
-  ).toHaveLength(3);
+  ).toHaveLength(5);
 });
 
 test('continues past the end of the pager’s window', async () => {
@@ -87,14 +87,21 @@ test('stays on a film that leaves the filtered list', async () => {
   expectFilmShown('Jaws', '1 of 1');
 });
 
-test('shows the format, and probes a film only once', async () => {
+test('shows the format', async () => {
+  await launchAppWithFilms([ALIEN]);
+
+  await openFilm('Alien');
+
+  expect(screen.getByText('1080p · H.264 · AAC')).toBeOnTheScreen();
+});
+
+test('probes a film only once', async () => {
   const { mediaFileClient } = await launchAppWithFilms([ALIEN]);
   await openFilm('Alien');
   await pressButton('Back');
 
   await openFilm('Alien');
 
-  expect(screen.getByText('1080p · H.264 · AAC')).toBeOnTheScreen();
   expect(mediaFileClient.probedUrls).toHaveLength(1);
 });
 
@@ -112,18 +119,30 @@ test('the Watched switch gives the card its badge', async () => {
   expect(getCardLabels()).toEqual(['Alien, 1979, watched']);
 });
 
-test('shows the time left of a film, and can start it over', async () => {
-  const { videoPlayer } = await launchAppWithFilms([ALIEN]);
-  await openFilm('Alien');
-  await pressButton('Play here');
-  act(() => videoPlayer.advanceTime(1260));
-  await pressButton('Close');
-  expect(screen.getByText('1 h 36 min left')).toBeOnTheScreen();
+describe('a partly watched film', () => {
+  async function watchPartOfAlien() {
+    const app = await launchAppWithFilms([ALIEN]);
+    await openFilm('Alien');
+    await pressButton('Play here');
+    act(() => app.videoPlayer.advanceTime(1260));
+    await pressButton('Close');
+    return app;
+  }
 
-  await pressButton('Start over');
-  await pressButton('Play here');
+  test('shows its time left', async () => {
+    await watchPartOfAlien();
 
-  expect(videoPlayer.media.startPositionSec).toBe(0);
+    expect(screen.getByText('1 h 36 min left')).toBeOnTheScreen();
+  });
+
+  test('can be started over', async () => {
+    const { videoPlayer } = await watchPartOfAlien();
+
+    await pressButton('Start over');
+    await pressButton('Play here');
+
+    expect(videoPlayer.media.startPositionSec).toBe(0);
+  });
 });
 
 describe('a running download', () => {

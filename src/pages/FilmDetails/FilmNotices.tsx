@@ -67,7 +67,7 @@ function DownloadNotice({ download }: { download: Download }): ReactNode {
   return (
     <Notice
       icon={isQueued ? 'clock-outline' : 'download'}
-      title={isQueued ? 'Queued behind another copy' : 'Copying to this device'}
+      title={isQueued ? 'In the queue for copying' : 'Copying to this device'}
       message={description}
       progress={progress}
       action={{
@@ -83,7 +83,7 @@ function MatchNotice({ film }: { film: Film }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const hasApiKey = useAppSelector(selectApiKeyStatus) === 'present';
-  const isLookupComing = useAppSelector(
+  const isLookupPending = useAppSelector(
     state =>
       selectLookupProgress(state) !== undefined ||
       selectScanStatus(state, film.sourceId).isScanning,
@@ -112,7 +112,7 @@ function MatchNotice({ film }: { film: Film }): ReactNode {
       />
     );
   }
-  if (isLookupComing) {
+  if (isLookupPending) {
     return (
       <Notice
         title="Getting details…"

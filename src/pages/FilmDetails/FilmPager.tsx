@@ -11,7 +11,10 @@ interface FilmPagerProps {
   onFilmSelected: (filmId: string) => void;
 }
 
-/** Mounts the current film and its two neighbours. The other slots are empty views. */
+/** The pager reports a page only once it has settled, and a second swipe can start before that. */
+const MOUNTED_PAGES_PER_SIDE = 2;
+
+/** Mounts the current film and its nearest neighbours. The other slots are empty views. */
 export function FilmPager({
   filmIds,
   filmIndex,
@@ -23,7 +26,7 @@ export function FilmPager({
   if (window !== storedWindow) setStoredWindow(window);
 
   // The neighbours follow in a second render, so that the page opens sooner.
-  const maxMountedOffset = useDeferredValue(1, 0);
+  const maxMountedOffset = useDeferredValue(MOUNTED_PAGES_PER_SIDE, 0);
 
   function handlePageSelected(slotIndex: number): void {
     const offset = slotIndex - window.beforeCount;

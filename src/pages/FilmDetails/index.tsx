@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { PageProps } from '@/router/routes';
 import { priorityFilmsChanged } from '@/store/lookup/slice';
-import { loadMediaFormat } from '@/store/stream/thunks';
+import { loadMediaFormat } from '@/store/stream/loadMediaFormat';
 import { commonStyles } from '@/theme/commonStyles';
 import { DetailsHeader } from './DetailsHeader';
 import { FilmPager } from './FilmPager';

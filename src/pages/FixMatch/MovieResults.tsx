@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Poster } from '@/components/Poster';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -44,6 +44,7 @@ export function MovieResults({
   useEffect(runSearch, [runSearch]);
 
   async function chooseMovie(movie: MovieSummary): Promise<void> {
+    Keyboard.dismiss();
     const outcome = await startMatch(signal =>
       dispatch(setManualMatch(filmId, movie.externalId, signal)),
     );

@@ -46,7 +46,7 @@ function EmptyGridContent({ source }: { source: Source }): ReactNode {
       />
     );
   }
-  if (scan.isScanning) return <SkeletonGrid />;
+  if (scan.isScanning && !failure) return <SkeletonGrid />;
   if (failure) {
     return (
       <StatusView

@@ -50,9 +50,9 @@ export function FilmGrid({ source }: { source: Source }): ReactNode {
 
   const prioritizeViewableFilms = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<LibraryEntry>[] }) => {
-      dispatch(
-        priorityFilmsChanged(viewableItems.map(token => token.item.filmId)),
-      );
+      // FlashList reports from a timer, so a token can outlive its item.
+      const filmIds = viewableItems.flatMap(token => token.item?.filmId ?? []);
+      dispatch(priorityFilmsChanged(filmIds));
     },
     [dispatch],
   );

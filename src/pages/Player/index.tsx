@@ -12,11 +12,19 @@ export function PlayerPage({ navigation }: PageProps<'Player'>): ReactNode {
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
   const hasSession = session !== undefined;
+  const isLocal = hasSession && !session.device;
   const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!hasSession && isFocused) navigation.goBack();
   }, [hasSession, isFocused, navigation]);
+
+  useEffect(() => {
+    navigation.setOptions({
+      navigationBarHidden: isLocal,
+      autoHideHomeIndicator: isLocal,
+    });
+  }, [isLocal, navigation]);
 
   // However the page closes, a film on this device stops, and a cast continues.
   useEffect(() => () => dispatch(stopLocalPlayback()), [dispatch]);

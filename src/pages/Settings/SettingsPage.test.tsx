@@ -38,11 +38,17 @@ test('changes the cache limit from its default of 500 MB', async () => {
   ).toBeOnTheScreen();
 });
 
-test('shows the size of the cache, and clears it', async () => {
+test('shows the size of the cache', async () => {
+  await openSettings();
+
+  expect(screen.getByText('101 KB used')).toBeOnTheScreen();
+});
+
+test('clears the cache', async () => {
   const { networkMonitor } = await openSettings();
   act(() => networkMonitor.setConnectionType('none'));
 
-  await pressButton('Clear metadata and image cache, 101 KB used');
+  await pressButton(/^Clear metadata and image cache/);
   await pressButton('Clear cache');
 
   expect(screen.getByText('0 KB used')).toBeOnTheScreen();

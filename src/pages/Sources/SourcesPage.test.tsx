@@ -91,3 +91,14 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+test('the stored password does not follow the address to another server', async () => {
+  const credentials = { username: 'demo', password: 'secret' };
+  await launchAppWithFilms([ALIEN], { credentials });
+  await openSourceMenu();
+  await pressButton('Edit address');
+
+  await typeText('Folder address', 'http://192.168.1.77/films/');
+
+  expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
+});

@@ -21,7 +21,10 @@ export function CastError({ session, failure }: CastErrorProps): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const source = useAppSelector(state =>
-    selectSource(state, getSourceId(session.item.filmId ?? '')),
+    selectSource(
+      state,
+      session.item.filmId && getSourceId(session.item.filmId),
+    ),
   );
 
   function editAddress(): void {

@@ -41,7 +41,7 @@ test('locks the landscape orientation and keeps the screen awake', async () => {
 test.each([
   ['closing', ['Close']],
   ['a transfer to a TV', ['Choose a TV', /^Bedroom TV/]],
-])('%s stops the film here and restores the screen', async (_, buttonNames) => {
+])('%s releases the player and the screen', async (_, buttonNames) => {
   const { screenControl, videoPlayer } = await playAlien();
 
   for (const name of buttonNames) await pressButton(name);
@@ -68,7 +68,7 @@ test.each([
 ])('a screen reader can adjust the %s slider', async (name, expected) => {
   const { videoPlayer } = await playAlien();
 
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime();

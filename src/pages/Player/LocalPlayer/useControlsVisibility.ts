@@ -17,6 +17,8 @@ export function useControlsVisibility(isPlaying: boolean): ControlsVisibility {
   const [arePinned, setArePinned] = useState(false);
   const [isTouching, setIsTouching] = useState(false);
 
+  if (!isPlaying && areHidden) setAreHidden(false);
+
   useEffect(() => {
     if (!isPlaying || isTouching || areHidden) return undefined;
     const timer = setTimeout(() => setAreHidden(true), HIDE_DELAY_MS);
@@ -24,8 +26,8 @@ export function useControlsVisibility(isPlaying: boolean): ControlsVisibility {
   }, [isPlaying, isTouching, areHidden]);
 
   return {
-    areVisible: !isPlaying || !areHidden || arePinned,
-    toggleControls: () => setAreHidden(isPlaying && !areHidden),
+    areVisible: !areHidden || arePinned,
+    toggleControls: () => setAreHidden(!areHidden),
     pinControls: () => setArePinned(true),
     setIsTouching,
   };

@@ -26,7 +26,8 @@ export function ControlSlider({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       aria-disabled={sliderProps.disabled}

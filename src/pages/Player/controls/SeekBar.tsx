@@ -15,6 +15,8 @@ interface SeekBarProps {
   caption?: string;
 }
 
+const STEP_SEC = 5;
+
 export function SeekBar({ session, caption }: SeekBarProps): ReactNode {
   const dispatch = useAppDispatch();
   // While the viewer drags, the thumb follows the finger and not the player.
@@ -29,6 +31,8 @@ export function SeekBar({ session, caption }: SeekBarProps): ReactNode {
         valueText={`${formatPosition(positionSec)} of ${formatPosition(durationSec ?? 0)}`}
         color={colors.accent}
         disabled={!isControllable(session) || !durationSec}
+        // Without a step, Android's slider has only 128 positions.
+        step={STEP_SEC}
         maximumValue={durationSec || 1}
         value={durationSec ? positionSec : 0}
         onSlidingStart={setDraggedSec}
