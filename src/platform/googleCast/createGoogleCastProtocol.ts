@@ -104,7 +104,7 @@ export function createGoogleCastProtocol(): GoogleCastProtocol {
       const session = await waitForSession(cast);
       const status = await fetchReceiverStatus(session, streamUrl);
       throwIfAborted(cast.signal);
-      if (status) attachToReceiver(cast, session);
+      if (status && status.state !== 'ended') attachToReceiver(cast, session);
       else detachFromReceiver();
       return status;
     },

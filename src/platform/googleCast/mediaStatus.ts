@@ -10,7 +10,7 @@ import { rejectOnTimeout } from './foregroundTimeout';
 
 const STATUS_TIMEOUT_MS = 5000;
 
-type ActiveState = ReceiverStatus['state'];
+type ActiveState = Exclude<ReceiverStatus['state'], 'ended'>;
 
 /** What a media status says about one film. */
 export type FilmState =
@@ -74,7 +74,7 @@ export async function readPlaybackValues(
   };
 }
 
-/** Resolves with undefined if the receiver no longer plays `streamUrl`. */
+/** Resolves with undefined unless the receiver plays `streamUrl` or has finished it. */
 export async function fetchReceiverStatus(
   session: CastSession,
   streamUrl: string,
@@ -82,6 +82,10 @@ export async function fetchReceiverStatus(
   try {
     const status = await fetchMediaStatus(session);
     const state = getFilmState(status, streamUrl);
+    // Without `mediaInfo`, the finished media can be another sender's.
+    if (state === 'finished' && status?.mediaInfo) {
+      return { state: 'ended', positionSec: 0 };
+    }
     if (!isActiveState(state)) return undefined;
     return { state, ...(await readPlaybackValues(session, status)) };
   } catch (error) {

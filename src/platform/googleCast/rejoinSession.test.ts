@@ -51,6 +51,7 @@ test('restores the commands and events after a relaunch', async () => {
 test.each([
   ['playing', { contentId: OTHER_SENDER_URL }],
   ['idle', { idleReason: 'cancelled' }],
+  ['idle', { idleReason: 'finished', contentId: OTHER_SENDER_URL }],
 ])(
   'returns undefined if the receiver is %s with %j',
   async (playerState, details) => {
@@ -60,6 +61,23 @@ test.each([
     expect(await rejoinSession(protocol)).toBeUndefined();
   },
 );
+
+test('reports the end of a film that finished before a relaunch', async () => {
+  const { sdk, protocol } = setUpRelaunch();
+  sdk.setStatus('idle', { idleReason: 'finished' });
+
+  expect(await rejoinSession(protocol)).toEqual({
+    state: 'ended',
+    positionSec: 0,
+  });
+});
+
+test('returns undefined if the receiver does not say which media finished', async () => {
+  const { sdk, protocol } = setUpRelaunch();
+  sdk.status = { playerState: 'idle', idleReason: 'finished', mediaInfo: null };
+
+  expect(await rejoinSession(protocol)).toBeUndefined();
+});
 
 test('rejects, and starts no session, if the SDK does not resume', async () => {
   const { sdk, protocol } = setUpGoogleCast();

@@ -103,11 +103,10 @@ export function createDlnaRendererProtocol(
         attachToRenderer(cast, client);
         return { state, positionSec, durationSec, volume };
       }
-      if (isOwnMedia && isNearEnd(status)) {
-        emitEvent(cast, { type: 'state', state: 'ended' });
-      }
       castHolder.clearCast();
-      return undefined;
+      return isOwnMedia && isNearEnd(status)
+        ? { state: 'ended', positionSec, durationSec }
+        : undefined;
     },
 
     async stopPlayback() {
