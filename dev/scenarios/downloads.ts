@@ -49,7 +49,7 @@ export const downloadScenarios: Scenario[] = [
     name: 'details-download-failed',
     prepare: failFirstTransfer,
     start: downloadFromDetails,
-    expectedTexts: ['The copy failed', 'The connection was cut.', 'Retry'],
+    expectedTexts: ['The copy failed', 'The connection was lost.', 'Retry'],
   },
   {
     name: 'details-insufficient-space',
@@ -82,7 +82,7 @@ export const downloadScenarios: Scenario[] = [
     name: 'downloads-failed',
     prepare: failFirstTransfer,
     start: openDownloads,
-    expectedTexts: ['The connection was cut.', 'Retry'],
+    expectedTexts: ['The connection was lost.', 'Retry'],
   },
   {
     name: 'downloads-menu',

@@ -77,6 +77,6 @@ export const httpSourceScenarios: Scenario[] = [
       await fillForm(app, app.fakes.origin);
       await pressButton('Back');
     },
-    expectedTexts: ['Discard what you typed?'],
+    expectedTexts: ['Discard changes?'],
   },
 ];

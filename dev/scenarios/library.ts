@@ -110,7 +110,7 @@ export const libraryScenarios: Scenario[] = [
   {
     name: 'library-filter-sheet',
     start: app => openSheet(app, 'Genre'),
-    expectedTexts: ['Sort by', 'Science Fiction'],
+    expectedTexts: ['Sort by', 'Comedy', 'Show 28 films'],
     isMainScreen: true,
   },
   {

@@ -62,6 +62,6 @@ export const sourcesScenarios: Scenario[] = [
       await downloadFilms(app, ['Alien', 'Jaws']);
       await pressButton('Delete');
     },
-    expectedTexts: ['Delete and keep copied films', 'Delete with copied films'],
+    expectedTexts: ['Delete, keep copies', 'Delete source and copies'],
   },
 ];

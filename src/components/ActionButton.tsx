@@ -13,6 +13,7 @@ import { colors, iconSizes, layout, radii, spacing } from '@/theme/tokens';
 export interface Action {
   label: string;
   icon?: string;
+  isDestructive?: boolean;
   onPress: () => void;
 }
 
@@ -28,11 +29,14 @@ export function ActionButton({
   label,
   icon,
   onPress,
+  isDestructive = false,
   isPrimary = false,
   isBusy = false,
   disabled = false,
   style,
 }: ActionButtonProps): ReactNode {
+  const enabledColor = isDestructive ? colors.error : colors.text;
+  const color = disabled ? colors.textDisabled : enabledColor;
   return (
     <Pressable
       role="button"
@@ -42,15 +46,15 @@ export function ActionButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        isPrimary && styles.primary,
+        isPrimary && !disabled && styles.primary,
         pressed && commonStyles.pressed,
-        disabled && commonStyles.disabled,
+
         style,
       ]}
     >
       {isBusy && <ActivityIndicator color={colors.text} />}
-      {!isBusy && <Icon source={icon} size={iconSizes.md} />}
-      <Text variant="labelLarge" style={styles.label}>
+      {!isBusy && <Icon source={icon} size={iconSizes.md} color={color} />}
+      <Text variant="labelLarge" style={[styles.label, { color }]}>
         {label}
       </Text>
     </Pressable>

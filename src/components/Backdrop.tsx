@@ -11,7 +11,7 @@ interface BackdropProps {
 
 const POSTER_BLUR_RADIUS = 40;
 
-/** Fills its parent with the fan art, else the blurred cover, else a red glow. */
+/** Fills its parent with the fan art, else the blurred cover, else a grey gradient. */
 export function Backdrop({ backdropUri, posterUri }: BackdropProps): ReactNode {
   return (
     <Artwork
@@ -23,7 +23,7 @@ export function Backdrop({ backdropUri, posterUri }: BackdropProps): ReactNode {
           <Backdrop posterUri={posterUri} />
         ) : (
           <LinearGradient
-            colors={[colors.accentDark, colors.page]}
+            colors={[colors.raised, colors.page]}
             style={StyleSheet.absoluteFill}
           />
         )

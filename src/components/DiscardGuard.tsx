@@ -20,8 +20,8 @@ export function DiscardGuard({
   if (!blockedAction) return null;
   return (
     <ConfirmSheet
-      title="Discard what you typed?"
-      message="It hasn’t been saved yet."
+      title="Discard changes?"
+      message="What you typed hasn’t been saved."
       actions={[
         { label: 'Discard', onPress: () => navigation.dispatch(blockedAction) },
       ]}

@@ -35,7 +35,7 @@ export function DlnaAddressDialog({
       message="Your NAS or router shows it in its network settings. Add the port if you know it."
       label="Server address"
       initialText={initialAddress}
-      inputProps={{ inputMode: 'url', placeholder: '192.168.1.20:8200' }}
+      inputProps={{ inputMode: 'url', placeholder: 'e.g. 192.168.1.20:8200' }}
       error={
         request.status === 'failed'
           ? describeAddressFailure(request.failure)

@@ -7,7 +7,6 @@ import { Sheet } from './Sheet';
 export interface MenuItem extends Action {
   description?: string;
   isSelected?: boolean;
-  isDestructive?: boolean;
 }
 
 interface MenuSheetProps {

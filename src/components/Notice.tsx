@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { commonStyles } from '@/theme/commonStyles';
-import { colors, iconSizes, radii, spacing } from '@/theme/tokens';
+import {
+  colors,
+  iconSizes,
+  radii,
+  spacing,
+  type Tone,
+  tones,
+} from '@/theme/tokens';
 import type { Action } from './ActionButton';
 import { ProgressBar } from './ProgressBar';
 import { TextButton } from './TextButton';
@@ -10,7 +17,7 @@ import { TextButton } from './TextButton';
 interface NoticeProps {
   /** Without one, the notice shows a spinner. */
   icon?: string;
-  tone?: 'success' | 'warning' | 'error';
+  tone?: Tone;
   title: string;
   message?: string;
   action?: Action;
@@ -29,12 +36,14 @@ export function Notice({
 }: NoticeProps): ReactNode {
   return (
     <View style={styles.card}>
-      <View style={styles.content}>
+      <View
+        style={[styles.content, tone && { backgroundColor: tones[tone].tint }]}
+      >
         {icon ? (
           <Icon
             source={icon}
             size={iconSizes.lg}
-            color={colors[tone ?? 'text']}
+            color={tone && tones[tone].color}
           />
         ) : (
           <ActivityIndicator

@@ -14,6 +14,9 @@ interface RowProps {
   accessory?: ReactNode;
   /** Makes the row one of a set of options. */
   isSelected?: boolean;
+  /** A film's row has a bold title. */
+  isBold?: boolean;
+  iconBackgroundColor?: string;
   color?: string;
   descriptionColor?: string;
   onPress?: () => void;
@@ -28,6 +31,8 @@ export function Row({
   trailingIcon,
   accessory,
   isSelected,
+  isBold = false,
+  iconBackgroundColor = colors.field,
   color = colors.text,
   descriptionColor = colors.textSecondary,
   onPress,
@@ -50,12 +55,21 @@ export function Row({
       >
         {leading}
         {icon !== undefined && (
-          <View style={styles.iconCircle}>
+          <View
+            style={[
+              styles.iconCircle,
+              { backgroundColor: iconBackgroundColor },
+            ]}
+          >
             <Icon source={icon} size={iconSizes.md} color={color} />
           </View>
         )}
         <View style={styles.texts}>
-          <Text variant="bodyLarge" numberOfLines={2} style={{ color }}>
+          <Text
+            variant="bodyLarge"
+            numberOfLines={2}
+            style={[isBold && styles.bold, { color }]}
+          >
             {title}
           </Text>
           {!!description && (
@@ -99,8 +113,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.field,
   },
+  bold: { fontWeight: '700' },
   texts: { flex: 1 },
   accessory: { flexDirection: 'row', paddingRight: spacing.sm },
 });

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -21,6 +21,8 @@ import { colors, durations, layout, radii, spacing } from '@/theme/tokens';
 interface SheetProps {
   title: string;
   message?: string;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -31,11 +33,13 @@ const ANIMATION = { duration: durations.sheetMs };
 export function Sheet({
   title,
   message,
+  footer,
   onDismiss,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const sideMargin = Math.max(0, (width - layout.maxContentWidth) / 2);
 
   useEffect(() => Keyboard.dismiss(), []);
@@ -73,11 +77,7 @@ export function Sheet({
           handleIndicatorStyle={styles.handle}
           style={{ marginHorizontal: sideMargin }}
         >
-          <BottomSheetScrollView
-            contentContainerStyle={{
-              paddingBottom: insets.bottom + spacing.lg,
-            }}
-          >
+          <BottomSheetScrollView>
             <View style={styles.header}>
               <Text variant="titleLarge" role="heading">
                 {title}
@@ -89,7 +89,29 @@ export function Sheet({
               )}
             </View>
             {children}
+            {/* The sheet takes its height from this content, which the footer overlaps. */}
+            <View
+              style={{
+                height: (footer ? footerHeight : insets.bottom) + spacing.lg,
+              }}
+            />
           </BottomSheetScrollView>
+          {footer !== undefined && (
+            <View
+              onLayout={event =>
+                setFooterHeight(event.nativeEvent.layout.height)
+              }
+              style={[
+                styles.footer,
+                {
+                  paddingBottom: insets.bottom + spacing.md,
+                  marginTop: -footerHeight,
+                },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </BottomSheet>
       </Animated.View>
     </Portal>
@@ -116,6 +138,13 @@ const styles = StyleSheet.create({
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: layout.pageInset,
+    paddingTop: spacing.md,
     backgroundColor: colors.sheet,
   },
   handle: { width: 36, backgroundColor: colors.textDisabled },

@@ -5,16 +5,24 @@ import { RowGroup } from './RowGroup';
 import { Section } from './Section';
 import { Skeleton, SkeletonLines } from './Skeleton';
 
-const ROW_COUNT = 5;
+interface SkeletonRowsProps {
+  label: string;
+  /** The placeholder at the start of each row. Defaults to the circle of an icon. */
+  leading?: ReactNode;
+}
 
-export function SkeletonRows({ label }: { label: string }): ReactNode {
+const ROW_COUNT = 4;
+
+export function SkeletonRows({ label, leading }: SkeletonRowsProps): ReactNode {
   return (
     <Section label={label}>
       <Skeleton label={label}>
         <RowGroup>
           {Array.from({ length: ROW_COUNT }, (_, index) => (
             <View key={index} style={styles.row}>
-              <View style={styles.circle} />
+              <View style={styles.leading}>
+                {leading ?? <View style={styles.circle} />}
+              </View>
               <SkeletonLines />
             </View>
           ))}
@@ -25,12 +33,8 @@ export function SkeletonRows({ label }: { label: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  leading: { paddingLeft: spacing.lg, paddingVertical: spacing.md },
   circle: {
     width: 40,
     height: 40,

@@ -43,5 +43,5 @@ export function SnackbarHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  snackbar: { marginHorizontal: layout.pageInset, marginBottom: spacing.xxl },
+  snackbar: { marginHorizontal: layout.pageInset, marginBottom: spacing.xl },
 });

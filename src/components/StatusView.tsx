@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { commonStyles } from '@/theme/commonStyles';
-import { colors, iconSizes, radii, spacing } from '@/theme/tokens';
+import { iconSizes, radii, spacing, type Tone, tones } from '@/theme/tokens';
 import { type Action, ActionButton } from './ActionButton';
 
 interface StatusViewProps {
   icon?: string;
+  tone?: Tone;
   /** Takes the place of `icon`. */
   illustration?: ReactNode;
   title: string;
-  message?: string;
-  /** The first is the main action. */
+  message: string;
+  /** The first is the main action. The others share a row below it. */
   actions?: Action[];
 }
 
@@ -20,58 +21,62 @@ const MIN_TALL_WINDOW_HEIGHT = 600;
 /** An empty or error state: what happened, and what to do next. */
 export function StatusView({
   icon,
+  tone = 'neutral',
   illustration,
   title,
   message,
   actions = [],
 }: StatusViewProps): ReactNode {
-  const isShort = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isShort = height < MIN_TALL_WINDOW_HEIGHT;
+  const isSingleRow = isShort && width > height;
+  const [mainAction, ...otherActions] = actions;
+  const ringStyle = !isShort && [
+    styles.ring,
+    { backgroundColor: tones[tone].tint },
+  ];
+
   return (
     <View style={[styles.container, isShort && styles.shortContainer]}>
       {illustration}
-      {icon !== undefined && <StatusIcon icon={icon} hasRings={!isShort} />}
+      {icon !== undefined && (
+        <View aria-hidden style={ringStyle}>
+          <View style={ringStyle}>
+            <Icon source={icon} size={iconSizes.xl} color={tones[tone].color} />
+          </View>
+        </View>
+      )}
       <View aria-live="polite" style={styles.texts}>
         <Text
-          variant="titleLarge"
+          variant={illustration ? 'headlineSmall' : 'titleLarge'}
           role="heading"
           style={commonStyles.centeredText}
         >
           {title}
         </Text>
-        {message !== undefined && (
-          <Text
-            variant="bodyLarge"
-            style={[commonStyles.centeredText, commonStyles.secondaryText]}
-          >
-            {message}
-          </Text>
-        )}
+        <Text
+          variant="bodyLarge"
+          style={[commonStyles.centeredText, commonStyles.secondaryText]}
+        >
+          {message}
+        </Text>
       </View>
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
+      {mainAction && (
+        <View style={styles.actions}>
           <ActionButton
-            key={action.label}
-            isPrimary={index === 0}
-            {...action}
+            {...mainAction}
+            isPrimary
+            style={isSingleRow ? styles.sharedWidth : styles.fullWidth}
           />
-        ))}
-      </View>
-    </View>
-  );
-}
-
-function StatusIcon({
-  icon,
-  hasRings,
-}: {
-  icon: string;
-  hasRings: boolean;
-}): ReactNode {
-  return (
-    <View aria-hidden style={hasRings && styles.ring}>
-      <View style={hasRings && styles.ring}>
-        <Icon source={icon} size={iconSizes.xl} color={colors.accentText} />
-      </View>
+          {otherActions.map(action => (
+            <ActionButton
+              key={action.label}
+              {...action}
+              style={styles.sharedWidth}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -84,15 +89,19 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
     padding: spacing.md,
   },
-  shortContainer: { gap: spacing.md, paddingVertical: 0 },
-  ring: {
-    padding: spacing.lg,
-    borderRadius: radii.full,
-    backgroundColor: colors.accentTint,
-  },
+  shortContainer: { gap: spacing.sm, paddingVertical: 0 },
+  ring: { padding: spacing.lg, borderRadius: radii.full },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
-  actions: { alignSelf: 'stretch', gap: spacing.md },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+  },
+  fullWidth: { width: '100%' },
+  sharedWidth: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ export function UnpinnedOfflineView(): ReactNode {
   return (
     <StatusView
       icon="cloud-off-outline"
+      tone="warning"
       title="Offline – pin a folder to keep it available."
       message="You can browse this server again once you’re back on your home network."
       actions={[

@@ -41,7 +41,7 @@ const FAILURE_TEXTS: Record<
   permissionDenied: 'Reelbeam isn’t allowed to use the local network.',
   playbackFailed:
     'The film stopped loading. Check the connection to the server and try again.',
-  unsupportedFormat: 'This device can’t play this kind of file.',
+  unsupportedFormat: 'This device doesn’t support its format.',
   receiverUnreachable:
     'The TV isn’t answering. Check that it’s switched on and on the same network.',
   receiverLoadFailed:
@@ -57,7 +57,7 @@ const FAILURE_TEXTS: Record<
   volumeUnsupported: 'This TV’s volume can only be set with its own remote.',
   commandRejected: 'The TV didn’t accept that. Try its own remote.',
   diskFull: 'There isn’t enough space on this device.',
-  transferInterrupted: 'The connection was cut.',
+  transferInterrupted: 'The connection was lost.',
   transferStalled: 'The server stopped sending.',
   appTerminated: 'Reelbeam was closed during the copy.',
   localFileMissing: 'The file is no longer on this device.',

@@ -57,3 +57,8 @@ function getGenres(
 ): string[] | undefined {
   return fields?.genres?.length ? fields.genres : undefined;
 }
+
+/** Tells whether neither the movie database nor an .nfo file knows the film. */
+export function isUnidentified({ matchState, provider }: Metadata): boolean {
+  return matchState === 'not_found' && provider === 'fallback';
+}

@@ -6,13 +6,13 @@ export function useAddSourceActions(): MenuItem[] {
   return [
     {
       label: 'Find DLNA servers',
-      description: 'Most NAS boxes are found by themselves',
+      description: 'Finds most NAS drives automatically',
       icon: 'access-point-network',
       onPress: () => navigation.navigate('DlnaDiscovery'),
     },
     {
       label: 'Add HTTP folder',
-      description: 'A folder that a web server lists',
+      description: 'Enter a web folder’s address',
       icon: 'folder-network-outline',
       onPress: () => navigation.navigate('AddHttpSource'),
     },

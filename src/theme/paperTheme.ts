@@ -21,6 +21,7 @@ export const paperTheme: MD3Theme = {
   roundness: radii.card,
   fonts: configureFonts({
     config: {
+      displaySmall: createFont(40, 48, '700'),
       headlineMedium: createFont(28, 34, '700'),
       headlineSmall: createFont(24, 30, '700'),
       titleLarge: createFont(20, 26, '700'),

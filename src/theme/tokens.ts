@@ -10,7 +10,7 @@ export const colors = {
   track: 'rgba(255, 255, 255, 0.28)',
   accent: '#E50914',
   accentText: '#FF4D55',
-  accentDark: '#4A0609',
+
   accentTint: 'rgba(229, 9, 20, 0.16)',
   text: '#FFFFFF',
   textSecondary: '#AAAAAA',
@@ -26,6 +26,26 @@ export const colors = {
   scrimDark: 'rgba(0, 0, 0, 0.8)',
   transparent: 'rgba(0, 0, 0, 0)',
 } as const;
+
+export const tones = {
+  neutral: { color: colors.textSecondary, tint: 'rgba(255, 255, 255, 0.07)' },
+  success: { color: colors.success, tint: 'rgba(70, 211, 105, 0.12)' },
+  warning: { color: colors.warning, tint: 'rgba(255, 183, 77, 0.11)' },
+  error: { color: colors.error, tint: colors.accentTint },
+} as const;
+
+export type Tone = keyof typeof tones;
+
+/** The backgrounds of films without a cover. */
+export const coverColors = [
+  '#27497A',
+  '#63284F',
+  '#1F5C4D',
+  '#75481C',
+  '#43357F',
+  '#7A2A2E',
+  '#1D586B',
+];
 
 export const spacing = {
   xs: 4,

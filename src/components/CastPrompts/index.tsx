@@ -25,7 +25,7 @@ export function CastPrompts(): ReactNode {
   return (
     <ConfirmSheet
       title="The TV may play no sound"
-      message={`This film’s sound is ${prompt.audioCodec}, which most TVs can’t play when casting. ${prompt.device.name} may show the picture only.`}
+      message={`Its sound is ${prompt.audioCodec}, which most TVs can’t play when casting. ${prompt.device.name} may show the picture only.`}
       actions={[
         {
           label: 'Cast anyway',

@@ -26,7 +26,7 @@ export function SourceFields({
     <>
       <TextField
         label="Folder address"
-        placeholder="http://192.168.1.20/films/"
+        placeholder="e.g. http://192.168.1.20/films/"
         inputMode="url"
         value={values.address}
         error={addressError}
@@ -52,7 +52,7 @@ export function SourceFields({
       )}
       <TextField
         label="Name"
-        placeholder="Living room NAS"
+        placeholder="e.g. Living room NAS"
         autoCapitalize="sentences"
         value={values.name}
         onChangeText={name => onChange({ name })}

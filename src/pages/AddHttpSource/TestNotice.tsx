@@ -46,7 +46,7 @@ function FilesNotice({ files }: { files: ScannedFile[] }): ReactNode {
         icon="folder-alert-outline"
         tone="warning"
         title="No .mp4, .m4v or .mkv files here."
-        message="The folder opens, so check that it’s the right one."
+        message="Check that this is the right folder."
       />
     );
   }

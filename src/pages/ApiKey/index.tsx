@@ -29,6 +29,7 @@ export function ApiKeyPage(): ReactNode {
   const { sharing } = useServices();
   const { request, startRequest, resetRequest } = useRequest<void>();
   const [apiKey, setApiKey] = useState('');
+  const isConnected = useAppSelector(selectApiKeyStatus) === 'present';
   const hasText = apiKey.trim() !== '';
 
   async function submitApiKey(): Promise<void> {
@@ -51,7 +52,9 @@ export function ApiKeyPage(): ReactNode {
         <ApiKeyStatusNotice />
         <TextField
           label="API key or read access token"
-          placeholder="Paste it here"
+          placeholder={
+            isConnected ? 'Paste a new key to replace it' : 'Paste it here'
+          }
           secureTextEntry
           autoComplete="off"
           enterKeyHint="done"

@@ -26,6 +26,7 @@ export function BrowseStatus({
       return (
         <StatusView
           icon="folder-alert-outline"
+          tone="error"
           title="Can’t open this folder"
           message={describeFailure(request.failure)}
           actions={[{ label: 'Retry', icon: 'refresh', onPress: onRetry }]}

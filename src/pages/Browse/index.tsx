@@ -56,6 +56,9 @@ export function BrowsePage({
 
   const listing =
     request.status === 'succeeded' && !isOffline ? request.result : undefined;
+  const hasRows =
+    listing !== undefined &&
+    listing.containers.length + listing.files.length > 0;
   return (
     <Page>
       <StackHeader title={source?.name ?? ''} />
@@ -63,7 +66,7 @@ export function BrowsePage({
         titles={titles}
         onGoUp={levelCount => navigation.pop(levelCount)}
       />
-      {listing && listing.containers.length + listing.files.length > 0 ? (
+      {hasRows ? (
         <ContainerList
           listing={listing}
           onOpenContainer={container =>
@@ -84,7 +87,7 @@ export function BrowsePage({
         <ActionButton
           label="Pin this folder"
           icon="pin"
-          isPrimary
+          isPrimary={hasRows}
           disabled={!listing}
           onPress={pinCurrentContainer}
           style={commonStyles.fill}

@@ -47,6 +47,7 @@ export function ServerSearch({
     return (
       <StatusView
         icon="shield-lock-outline"
+        tone="warning"
         title="Allow local network access"
         message="Reelbeam needs it to find your NAS and TV. Turn it on in Settings. If it’s already on, enter the server’s address instead."
         actions={[

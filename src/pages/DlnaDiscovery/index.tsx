@@ -46,8 +46,9 @@ export function DlnaDiscoveryPage({
         ) : (
           <StatusView
             icon="wifi-off"
+            tone="warning"
             title="Connect to Wi-Fi"
-            message="Servers can only be found on your home network. The search starts as soon as you join it."
+            message="Join your home Wi-Fi and the search starts automatically."
             actions={[{ label: 'Search anyway', onPress: retrySearch }]}
           />
         )}

@@ -70,7 +70,7 @@ describe('a failed download', () => {
   test('shows its cause', async () => {
     await downloadAlien(cutConnection);
 
-    expect(screen.getByText('The connection was cut.')).toBeOnTheScreen();
+    expect(screen.getByText('The connection was lost.')).toBeOnTheScreen();
   });
 
   test('can be retried', async () => {

@@ -49,6 +49,7 @@ export function IncompleteDownloadCard({
     <RowGroup>
       <View>
         <Row
+          isBold
           leading={<Poster url={posterUri} width={layout.thumbnailWidth} />}
           title={title}
           description={description}

@@ -58,6 +58,7 @@ export function LocalFileCard({
     <>
       <RowGroup>
         <Row
+          isBold
           leading={<Poster url={posterUri} width={layout.thumbnailWidth} />}
           title={title}
           description={joinCaptionParts([year, formatBytes(sizeBytes)])}

@@ -2,6 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { Children, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { CoversIllustration } from '@/components/CoversIllustration';
 import { Page } from '@/components/Page';
 import { PageContent } from '@/components/PageContent';
 import { StatusView } from '@/components/StatusView';
@@ -53,7 +54,7 @@ function DownloadList(): ReactNode {
   if (downloads.length + keptFiles.length === 0) {
     return (
       <StatusView
-        icon="airplane"
+        illustration={<CoversIllustration badgeIcon="airplane" />}
         title="Take films with you"
         message="Open a film and tap Copy to device. It then plays anywhere, even in flight mode."
         actions={[

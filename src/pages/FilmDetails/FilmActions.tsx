@@ -66,11 +66,12 @@ function DownloadButton({ filmId }: { filmId: string }): ReactNode {
       />
     );
   }
+  const activeLabel = download.state === 'queued' ? 'Queued' : 'Copying';
   const isDone = download.state === 'done';
   return (
     <LabelledIconButton
       icon={isDone ? 'check-circle' : 'progress-download'}
-      label={isDone ? 'On this device' : 'Copying'}
+      label={isDone ? 'On this device' : activeLabel}
       color={isDone ? colors.success : colors.accentText}
       onPress={() =>
         navigation.navigate('Tabs', { screen: 'Downloads' }, { pop: true })

@@ -1,16 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Pill } from '@/components/Pill';
 import { formatMinutes, joinCaptionParts } from '@/domain/formatting';
 import type { Metadata } from '@/domain/metadata';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { commonStyles } from '@/theme/commonStyles';
-import { spacing } from '@/theme/tokens';
+import { colors, radii, spacing } from '@/theme/tokens';
 
-const MAX_LARGE_TITLE_LENGTH = 16;
+const MAX_SHORT_TITLE_LENGTH = 16;
+const PHONE_VARIANTS = { short: 'headlineMedium', long: 'titleLarge' } as const;
+const TABLET_VARIANTS = {
+  short: 'displaySmall',
+  long: 'headlineMedium',
+} as const;
 
 export function FilmHeading({ metadata }: { metadata: Metadata }): ReactNode {
   const { title, year, runtimeMin, genres } = metadata;
+  const variants = useIsWideWindow() ? TABLET_VARIANTS : PHONE_VARIANTS;
   const caption = joinCaptionParts([
     year,
     runtimeMin && formatMinutes(runtimeMin),
@@ -21,9 +27,7 @@ export function FilmHeading({ metadata }: { metadata: Metadata }): ReactNode {
       <Text
         role="heading"
         variant={
-          title.length > MAX_LARGE_TITLE_LENGTH
-            ? 'titleLarge'
-            : 'headlineMedium'
+          title.length > MAX_SHORT_TITLE_LENGTH ? variants.long : variants.short
         }
       >
         {title}
@@ -35,7 +39,9 @@ export function FilmHeading({ metadata }: { metadata: Metadata }): ReactNode {
       )}
       <View style={styles.genres}>
         {genres.map(genre => (
-          <Pill key={genre} label={genre} />
+          <Text key={genre} variant="labelSmall" style={styles.genre}>
+            {genre}
+          </Text>
         ))}
       </View>
     </View>
@@ -47,7 +53,14 @@ const styles = StyleSheet.create({
   genres: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingTop: spacing.sm,
+  },
+  genre: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.group,
+    backgroundColor: colors.pressed,
+    overflow: 'hidden',
   },
 });

@@ -95,7 +95,11 @@ function MatchNotice({ film }: { film: Film }): ReactNode {
         icon="help-circle-outline"
         tone="warning"
         title="No match in the movie database"
-        message="Use Fix match to find it by its title."
+        message="You can look for it by its title."
+        action={{
+          label: 'Find it',
+          onPress: () => navigation.navigate('FixMatch', { filmId: film.id }),
+        }}
       />
     );
   }

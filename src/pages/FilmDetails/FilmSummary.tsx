@@ -21,6 +21,7 @@ import { FileFacts } from './FileFacts';
 import { FilmActions } from './FilmActions';
 import { FilmHeading } from './FilmHeading';
 import { FilmNotices } from './FilmNotices';
+import { PlayButtons } from './PlayButtons';
 
 /** One page of the pager. */
 export const FilmSummary = memo(function FilmSummary({
@@ -64,14 +65,14 @@ function PortraitLayout({ film }: { film: Film }): ReactNode {
         <Backdrop {...film.metadata} />
         <LinearGradient
           colors={[colors.transparent, colors.scrim, colors.page]}
-          locations={[0.5, 0.8, 1]}
+          locations={[0.45, 0.75, 1]}
           style={StyleSheet.absoluteFill}
         />
       </View>
       <View style={[commonStyles.contentColumn, styles.portraitContent]}>
         <View style={styles.portraitHeading}>
           <Poster url={posterUri} width={posterWidth} />
-          <View style={[styles.titleColumn, { paddingTop: posterWidth / 2 }]}>
+          <View style={[styles.titleColumn, { paddingTop: posterWidth / 3 }]}>
             <FilmHeading metadata={film.metadata} />
           </View>
         </View>
@@ -87,8 +88,8 @@ function LandscapeLayout({ film }: { film: Film }): ReactNode {
     <>
       <Backdrop {...film.metadata} />
       <LinearGradient
-        colors={[colors.scrim, colors.scrimDark, colors.page]}
-        locations={[0, 0.3, 1]}
+        colors={[colors.transparent, colors.scrimDark, colors.page]}
+        locations={[0.05, 0.42, 0.8]}
         style={StyleSheet.absoluteFill}
       />
       <ScrollView contentContainerStyle={styles.landscapeScrollContent}>
@@ -96,9 +97,12 @@ function LandscapeLayout({ film }: { film: Film }): ReactNode {
           edges={['top', 'left', 'right']}
           style={styles.landscapeContent}
         >
-          <Poster url={film.metadata.posterUri} width={height * 0.36} />
+          <Poster url={film.metadata.posterUri} width={height * 0.39} />
           <View style={styles.landscapeText}>
             <FilmHeading metadata={film.metadata} />
+            <View style={styles.playButtons}>
+              <PlayButtons filmId={film.id} />
+            </View>
             <FilmBody film={film} />
           </View>
         </SafeAreaView>
@@ -131,13 +135,20 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
   },
   titleColumn: { flex: 1, justifyContent: 'flex-end' },
-  landscapeScrollContent: { flexGrow: 1, justifyContent: 'center' },
+  landscapeScrollContent: { flexGrow: 1, justifyContent: 'flex-end' },
   landscapeContent: {
     flexDirection: 'row',
     justifyContent: 'center',
     gap: spacing.xxl,
     padding: spacing.xl,
     paddingTop: layout.headerHeight,
+    paddingBottom: spacing.xxxl,
+  },
+  playButtons: {
+    maxWidth: 400,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
   },
   landscapeText: { flex: 1, maxWidth: layout.maxContentWidth, gap: spacing.md },
 });

@@ -1,19 +1,22 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { ActionBar } from '@/components/ActionBar';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import type { PageProps } from '@/router/routes';
 import { priorityFilmsChanged } from '@/store/lookup/slice';
 import { loadMediaFormat } from '@/store/stream/loadMediaFormat';
 import { commonStyles } from '@/theme/commonStyles';
 import { DetailsHeader } from './DetailsHeader';
 import { FilmPager } from './FilmPager';
-import { PlayBar } from './PlayBar';
+import { PlayButtons } from './PlayButtons';
 import { useFilmList } from './useFilmList';
 
 export function FilmDetailsPage({
   route,
 }: PageProps<'FilmDetails'>): ReactNode {
   const dispatch = useAppDispatch();
+  const isLandscape = useIsLandscape();
   const [filmId, setFilmId] = useState(route.params.filmId);
   const filmIds = useFilmList(route.params.listName, filmId);
   const filmIndex = filmIds.indexOf(filmId);
@@ -37,7 +40,11 @@ export function FilmDetailsPage({
         filmIndex={filmIndex}
         onFilmSelected={setFilmId}
       />
-      <PlayBar filmId={filmId} />
+      {!isLandscape && (
+        <ActionBar>
+          <PlayButtons filmId={filmId} />
+        </ActionBar>
+      )}
     </View>
   );
 }

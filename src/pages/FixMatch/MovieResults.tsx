@@ -14,6 +14,7 @@ import { waitForDelay } from '@/services/cancellation';
 import { searchMovies, setManualMatch } from '@/store/lookup/manualMatch';
 import { snackbarShown } from '@/store/snackbar/slice';
 import { commonStyles } from '@/theme/commonStyles';
+import { layout } from '@/theme/tokens';
 
 interface MovieResultsProps {
   filmId: string;
@@ -60,13 +61,20 @@ export function MovieResults({
     return (
       <StatusView
         icon="cloud-off-outline"
+        tone="warning"
         title="Can’t search right now"
         message="The movie database didn’t answer. Check your internet connection and your key."
         actions={[{ label: 'Retry', icon: 'refresh', onPress: runSearch }]}
       />
     );
   }
-  if (search.status !== 'succeeded') return <SkeletonRows label="Searching…" />;
+  if (search.status !== 'succeeded')
+    return (
+      <SkeletonRows
+        label="Searching…"
+        leading={<Poster url={undefined} width={layout.thumbnailWidth} />}
+      />
+    );
   if (search.result.length === 0) {
     return (
       <StatusView
@@ -85,7 +93,10 @@ export function MovieResults({
           {search.result.map(movie => (
             <Row
               key={movie.externalId}
-              leading={<Poster url={movie.posterUri} width={60} />}
+              isBold
+              leading={
+                <Poster url={movie.posterUri} width={layout.thumbnailWidth} />
+              }
               title={formatTitleWithYear(movie)}
               description={movie.plot}
               isSelected={movie.externalId === currentExternalId}

@@ -32,6 +32,7 @@ export function FixMatchPage({
       return (
         <StatusView
           icon="wifi-off"
+          tone="warning"
           title="You’re offline"
           message="The search continues as soon as this device is back online."
         />

@@ -25,6 +25,7 @@ export class ErrorBoundary extends Component<
         <PageContent>
           <StatusView
             icon="movie-off-outline"
+            tone="error"
             title="Something went wrong"
             message="Reelbeam had to stop. Your sources, highlights and copied films are safe."
             actions={[

@@ -19,19 +19,20 @@ export function UnreadableDataPage({
       <PageContent>
         <StatusView
           icon="database-alert-outline"
+          tone="error"
           title="Your library couldn’t be opened"
           message="Nothing has been changed or deleted. Try again, and if that doesn’t help, restart this device or update Reelbeam."
           actions={[
             { label: 'Retry', icon: 'refresh', onPress: onRetry },
-            { label: 'Start afresh', onPress: () => setIsConfirming(true) },
+            { label: 'Reset Reelbeam…', onPress: () => setIsConfirming(true) },
           ]}
         />
       </PageContent>
       {isConfirming && (
         <ConfirmSheet
-          title="Start afresh?"
+          title="Reset Reelbeam?"
           message="This erases your sources, highlights, fixed matches and watch history for good. Films copied to this device are kept."
-          actions={[{ label: 'Erase and start afresh', onPress: onReset }]}
+          actions={[{ label: 'Erase and reset', onPress: onReset }]}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

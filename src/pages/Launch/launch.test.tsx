@@ -18,13 +18,13 @@ test('Retry opens the library after a failed read', async () => {
   expect(getCardLabels()).toEqual(['Alien, 1979']);
 });
 
-test('the viewer can start afresh from corrupt data', async () => {
+test('the viewer can reset corrupt data', async () => {
   const app = await createClosedApp();
   app.keyValueStorage.values.set('persist:userData', '{');
   await launchApp(app);
 
-  await pressButton('Start afresh');
-  await pressButton('Erase and start afresh');
+  await pressButton('Reset Reelbeam…');
+  await pressButton('Erase and reset');
 
   expect(screen.getByText('No sources yet')).toBeOnTheScreen();
 });

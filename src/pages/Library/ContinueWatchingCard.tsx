@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 import { Artwork } from '@/components/Artwork';
-import { BarTitle } from '@/components/BarTitle';
 import { type MenuItem, MenuSheet } from '@/components/MenuSheet';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RoundButton } from '@/components/RoundButton';
@@ -17,7 +16,15 @@ import { selectCurrentDevice } from '@/store/cast/selectors';
 import { selectFilm } from '@/store/catalog/selectors';
 import { clearResumePosition, setWatched } from '@/store/filmUserData/thunks';
 import { commonStyles } from '@/theme/commonStyles';
-import { colors, layout, radii, spacing } from '@/theme/tokens';
+import {
+  colors,
+  iconSizes,
+  layout,
+  MAX_BAR_FONT_SCALE,
+  radii,
+  spacing,
+} from '@/theme/tokens';
+import { useWideCardWidth } from './gridLayout';
 
 export function ContinueWatchingCard({
   filmId,
@@ -29,6 +36,7 @@ export function ContinueWatchingCard({
   const { playHere, requestCast } = usePlaybackActions();
   const film = useAppSelector(state => selectFilm(state, filmId));
   const castDevice = useAppSelector(selectCurrentDevice);
+  const width = useWideCardWidth();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   if (!film) return null;
 
@@ -56,7 +64,7 @@ export function ContinueWatchingCard({
   ];
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { width }]}>
       <Pressable
         role="button"
         aria-label={`Resume ${title}`}
@@ -79,14 +87,27 @@ export function ContinueWatchingCard({
       </Pressable>
       <ProgressBar progress={getPlayedFraction(film)} />
       <View style={styles.footer}>
-        <BarTitle
+        <Text
           variant="titleSmall"
-          title={title}
-          subtitle={describeResumePosition(film)}
-        />
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={commonStyles.fill}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="bodySmall"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={commonStyles.secondaryText}
+        >
+          {describeResumePosition(film)}
+        </Text>
+      </View>
+      <View style={styles.menuButton}>
+        <View style={styles.menuButtonScrim} />
         <RoundButton
           icon="dots-vertical"
-          iconSize={20}
+          iconSize={iconSizes.md}
           label={`Options for ${title}`}
           onPress={() => setIsMenuOpen(true)}
         />
@@ -104,7 +125,6 @@ export function ContinueWatchingCard({
 
 const styles = StyleSheet.create({
   card: {
-    width: 220,
     borderRadius: radii.card,
     backgroundColor: colors.card,
     overflow: 'hidden',
@@ -123,7 +143,14 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.sm,
-    paddingVertical: spacing.xs,
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  menuButton: { position: 'absolute', top: 0, right: 0 },
+  menuButtonScrim: {
+    ...StyleSheet.absoluteFill,
+    margin: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.scrim,
   },
 });

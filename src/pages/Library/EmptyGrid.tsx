@@ -51,6 +51,7 @@ function EmptyGridContent({ source }: { source: Source }): ReactNode {
     return (
       <StatusView
         icon="cloud-off-outline"
+        tone="warning"
         title={`Can’t open ${source.name}`}
         message={describeFailure(failure)}
         actions={recoveryActions}

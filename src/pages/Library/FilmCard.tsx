@@ -5,11 +5,13 @@ import { Icon, Text } from 'react-native-paper';
 import { Artwork } from '@/components/Artwork';
 import type { Film } from '@/domain/film';
 import { joinCaptionParts } from '@/domain/formatting';
+import { isUnidentified } from '@/domain/resolveMetadata';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectFilm } from '@/store/catalog/selectors';
 import { selectDownloadedFilmIds } from '@/store/downloads/selectors';
 import { commonStyles } from '@/theme/commonStyles';
 import { colors, iconSizes, layout, radii, spacing } from '@/theme/tokens';
+import { CoverPlaceholder } from './CoverPlaceholder';
 import { CELL_INSET } from './gridLayout';
 
 /** Keeps a card without a caption as tall as its neighbours. */
@@ -43,7 +45,7 @@ export const FilmCard = memo(function FilmCard({
     >
       <Artwork
         url={posterUri}
-        placeholder={<CoverPlaceholder title={title} />}
+        placeholder={<CoverPlaceholder metadata={film.metadata} />}
         style={cardStyles.cover}
       />
       <View style={styles.texts}>
@@ -80,29 +82,11 @@ export const FilmCard = memo(function FilmCard({
   );
 });
 
-function CoverPlaceholder({ title }: { title: string }): ReactNode {
-  return (
-    <>
-      <Icon
-        source="filmstrip"
-        size={iconSizes.xl}
-        color={colors.textDisabled}
-      />
-      <Text
-        variant="bodySmall"
-        numberOfLines={3}
-        style={styles.placeholderText}
-      >
-        {title}
-      </Text>
-    </>
-  );
-}
-
 function getCaption({ metadata }: Film): string {
-  const { matchState, provider, year } = metadata;
-  const isUnknown = matchState === 'not_found' && provider === 'fallback';
-  return joinCaptionParts([year, isUnknown ? 'No match' : undefined]);
+  return joinCaptionParts([
+    metadata.year,
+    isUnidentified(metadata) ? 'No match' : undefined,
+  ]);
 }
 
 function describeCard(film: Film, isDownloaded: boolean): string {
@@ -133,12 +117,6 @@ export const cardStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  placeholderText: {
-    maxWidth: '100%',
-    padding: spacing.md,
-    textAlign: 'center',
-    color: colors.textSecondary,
-  },
   texts: { padding: spacing.sm },
   captionRow: { flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1, color: colors.textSecondary },

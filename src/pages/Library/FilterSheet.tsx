@@ -36,8 +36,25 @@ export function FilterSheet({
   const decades = useAppSelector(selectDecades);
   const resultCount = useAppSelector(selectVisibleEntries).length;
 
+  const footer = (
+    <>
+      <ActionButton
+        label="Reset"
+        disabled={!hasFilters}
+        onPress={() => dispatch(filtersCleared())}
+        style={styles.resetButton}
+      />
+      <ActionButton
+        label={`Show ${formatCount(resultCount, 'film')}`}
+        isPrimary
+        onPress={onDismiss}
+        style={styles.showButton}
+      />
+    </>
+  );
+
   return (
-    <Sheet title="Sort and filter" onDismiss={onDismiss}>
+    <Sheet title="Sort and filter" footer={footer} onDismiss={onDismiss}>
       <View style={styles.groups}>
         <PillGroup label="Sort by">
           {SORT_ORDERS.map(sortOrder => (
@@ -79,20 +96,6 @@ export function FilterSheet({
             />
           ))}
         </PillGroup>
-        <View style={styles.buttons}>
-          <ActionButton
-            label="Reset"
-            disabled={!hasFilters}
-            onPress={() => dispatch(filtersCleared())}
-            style={styles.resetButton}
-          />
-          <ActionButton
-            label={`Show ${formatCount(resultCount, 'film')}`}
-            isPrimary
-            onPress={onDismiss}
-            style={styles.showButton}
-          />
-        </View>
       </View>
     </Sheet>
   );
@@ -124,7 +127,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     marginTop: -spacing.xs,
   },
-  buttons: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xs },
   resetButton: { flex: 2 },
   showButton: { flex: 3 },
 });

@@ -12,7 +12,7 @@ import {
   selectVisibleEntries,
 } from '@/store/library/selectors';
 import { queryChanged, selectQuery } from '@/store/library/slice';
-import { spacing } from '@/theme/tokens';
+import { layout, spacing } from '@/theme/tokens';
 import { ContinueWatchingRow } from './ContinueWatchingRow';
 import { FilterBar } from './FilterBar';
 import { CELL_INSET } from './gridLayout';
@@ -27,13 +27,15 @@ export function GridHeader({ source }: { source: Source }): ReactNode {
 
   return (
     <View style={styles.header}>
-      <LibraryBanner source={source} />
-      <SearchField
-        label="Search films"
-        placeholder="Title, year, genre or plot"
-        value={query}
-        onChangeText={text => dispatch(queryChanged(text))}
-      />
+      <View style={styles.controls}>
+        <LibraryBanner source={source} />
+        <SearchField
+          label="Search films"
+          placeholder="Title, year, genre or plot"
+          value={query}
+          onChangeText={text => dispatch(queryChanged(text))}
+        />
+      </View>
       <FilterBar />
       <GridSections />
     </View>
@@ -75,6 +77,8 @@ const styles = StyleSheet.create({
   header: {
     gap: spacing.sm,
     paddingHorizontal: CELL_INSET,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
+  controls: { maxWidth: layout.maxContentWidth, gap: spacing.md },
 });

@@ -8,8 +8,9 @@ import { RoundButton } from '@/components/RoundButton';
 import { SOURCE_ICONS } from '@/components/sourceIcons';
 import { describeSource } from '@/domain/describeSource';
 import { formatCount, joinCaptionParts } from '@/domain/formatting';
-import type { Source } from '@/domain/source';
+import { hasLibrary, type Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectLastSeenAt } from '@/store/catalog/selectors';
 import { selectFilmCount } from '@/store/library/selectors';
 import { emailFilmList } from '@/store/library/thunks';
 import { selectScanStatus } from '@/store/scan/slice';
@@ -25,6 +26,9 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
   const filmCount = useAppSelector(selectFilmCount);
   const { isScanning } = useAppSelector(state =>
     selectScanStatus(state, source.id),
+  );
+  const lastSeenAt = useAppSelector(state =>
+    selectLastSeenAt(state, source.id),
   );
   const [openSheet, setOpenSheet] = useState<'sources' | 'menu'>();
 
@@ -54,7 +58,9 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
     icon: 'refresh',
     onPress: () => dispatch(rescanSource(source.id)),
   };
-  const countText = formatCount(filmCount, 'film');
+  const countText = hasLibrary(source)
+    ? formatCount(filmCount, 'film')
+    : 'No folder pinned';
 
   return (
     <View style={[commonStyles.header, styles.header]}>
@@ -70,7 +76,7 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
           titleIcon="chevron-down"
           subtitle={
             isScanning
-              ? joinCaptionParts([filmCount && countText, 'Scanning…'])
+              ? joinCaptionParts([lastSeenAt && countText, 'Scanning…'])
               : countText
           }
         />

@@ -10,7 +10,7 @@ export const TOGGLE_FILTERS = {
   highlighted: { label: 'Highlighted', icon: 'star' },
   unwatched: { label: 'Unwatched', icon: undefined },
   downloaded: { label: 'On this device', icon: 'download' },
-  unmatched: { label: 'Unmatched', icon: undefined },
+  unmatched: { label: 'No match', icon: undefined },
 } as const;
 
 export type ToggleFilterName = keyof typeof TOGGLE_FILTERS;

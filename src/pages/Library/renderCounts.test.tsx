@@ -25,7 +25,7 @@ async function recordCardRenders(causeChange) {
   await advanceTime(5000);
   return Artwork.mock.calls
     .filter(([props]) => props.style === cardStyles.cover)
-    .map(([props]) => props.placeholder.props.title);
+    .map(([props]) => props.placeholder.props.metadata.title);
 }
 
 test('a highlight renders only its own card', async () => {

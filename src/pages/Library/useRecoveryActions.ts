@@ -17,7 +17,7 @@ export function useRecoveryActions(
   const sourceId = source.id;
 
   const retry: Action = {
-    label: 'Retry',
+    label: failure ? 'Retry' : 'Rescan',
     icon: 'refresh',
     onPress: () => dispatch(rescanSource(sourceId)),
   };

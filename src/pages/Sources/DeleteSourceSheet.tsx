@@ -13,7 +13,7 @@ interface DeleteSourceSheetProps {
 }
 
 const MESSAGE =
-  'Its films, highlights and watch history leave Reelbeam. Nothing on the server changes.';
+  'Its films, highlights and watch history are removed from Reelbeam. Nothing on the server changes.';
 
 export function DeleteSourceSheet({
   source,
@@ -27,6 +27,7 @@ export function DeleteSourceSheet({
   function createAction(label: string, deleteFiles: boolean): Action {
     return {
       label,
+      isDestructive: deleteFiles,
       onPress: () => dispatch(deleteSource(source.id, { deleteFiles })),
     };
   }
@@ -43,8 +44,8 @@ export function DeleteSourceSheet({
       actions={
         hasDownloads
           ? [
-              createAction('Delete and keep copied films', false),
-              createAction('Delete with copied films', true),
+              createAction('Delete, keep copies', false),
+              createAction('Delete source and copies', true),
             ]
           : [createAction('Delete source', false)]
       }

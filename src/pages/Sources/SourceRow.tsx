@@ -8,13 +8,15 @@ import { Row } from '@/components/Row';
 import { SOURCE_ICONS } from '@/components/sourceIcons';
 import { describeSource } from '@/domain/describeSource';
 import { hasLibrary, type Source } from '@/domain/source';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { rescanSource } from '@/store/scan/thunks';
 import {
+  selectActiveSourceId,
   serverLocated,
   sourceActivated,
   sourceUpdated,
 } from '@/store/sources/slice';
+import { colors } from '@/theme/tokens';
 import { DeleteSourceSheet } from './DeleteSourceSheet';
 
 type Overlay = 'menu' | 'rename' | 'editAddress' | 'delete';
@@ -24,6 +26,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
   const navigation = useNavigation();
   const [overlay, setOverlay] = useState<Overlay>();
   const sourceId = source.id;
+  const isActive = useAppSelector(selectActiveSourceId) === sourceId;
 
   function closeOverlay(): void {
     setOverlay(undefined);
@@ -67,6 +70,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
     <>
       <Row
         icon={SOURCE_ICONS[source.mode]}
+        iconBackgroundColor={isActive ? colors.accent : undefined}
         title={source.name}
         description={describeSource(source)}
         onPress={openSource}

@@ -76,8 +76,8 @@ test('deleting the last source returns to the empty state', async () => {
 });
 
 test.each([
-  ['Delete and keep copied films', 'Alien (1979)'],
-  ['Delete with copied films', 'Take films with you'],
+  ['Delete, keep copies', 'Alien (1979)'],
+  ['Delete source and copies', 'Take films with you'],
 ])('after "%s", Downloads shows "%s"', async (choice, expectedText) => {
   await launchAppWithFilms([ALIEN]);
   await openFilm('Alien');

@@ -90,7 +90,7 @@ test.each([
 
 describe.each([
   {
-    cause: 'The connection was cut.',
+    cause: 'The connection was lost.',
     interrupt: app =>
       app.downloadFiles.setFailure({ kind: 'transferInterrupted' }, 1),
   },

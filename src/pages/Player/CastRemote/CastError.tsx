@@ -11,21 +11,44 @@ import { reconnectCast } from '@/store/cast/rejoinCast';
 import { stopPlayback, transferPlayback } from '@/store/playback/session';
 import type { PlaybackSession } from '@/store/playback/slice';
 import { selectSource } from '@/store/sources/slice';
+import { FailedPoster } from './FailedPoster';
 
 interface CastErrorProps {
   session: PlaybackSession;
   failure: Failure;
 }
 
+interface ErrorContent {
+  title: string;
+  message: string;
+  actions: Action[];
+}
+
 export function CastError({ session, failure }: CastErrorProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { actions, ...texts } = useErrorContent(session, failure);
+  return (
+    <StatusView
+      illustration={<FailedPoster url={session.item.posterUri} />}
+      {...texts}
+      actions={[
+        ...actions,
+        { label: 'Close', onPress: () => dispatch(stopPlayback()) },
+      ]}
+    />
+  );
+}
+
+function useErrorContent(
+  { item, device, positionSec }: PlaybackSession,
+  failure: Failure,
+): ErrorContent {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const source = useAppSelector(state =>
-    selectSource(
-      state,
-      session.item.filmId && getSourceId(session.item.filmId),
-    ),
+    selectSource(state, item.filmId && getSourceId(item.filmId)),
   );
+  const message = describeFailure(failure);
 
   function editAddress(): void {
     if (source?.mode === 'http') {
@@ -41,65 +64,37 @@ export function CastError({ session, failure }: CastErrorProps): ReactNode {
     icon: 'cellphone-play',
     onPress: () => dispatch(transferPlayback()),
   };
-  const stop: Action = {
-    label: 'Stop',
-    icon: 'stop',
-    onPress: () => dispatch(stopPlayback()),
-  };
 
   switch (failure.kind) {
     case 'connectionLost':
-      return (
-        <StatusView
-          title="Connection lost"
-          message={`The TV stopped answering at ${formatPosition(session.positionSec)}.`}
-          actions={[
-            { ...playHere, label: 'Resume on this device' },
-            {
-              label: 'Reconnect',
-              icon: 'cast',
-              onPress: () => dispatch(reconnectCast()),
-            },
-            stop,
-          ]}
-        />
-      );
+      return {
+        title: 'Connection lost',
+        message: `The TV stopped answering at ${formatPosition(positionSec)}.`,
+        actions: [
+          { ...playHere, label: 'Resume on this device' },
+          { label: 'Reconnect', onPress: () => dispatch(reconnectCast()) },
+        ],
+      };
     case 'loopbackUrl':
     case 'receiverCannotResolveHost':
-      return (
-        <StatusView
-          title="The TV can’t find the film"
-          message={describeFailure(failure)}
-          actions={[
-            { label: 'Edit address', icon: 'lan', onPress: editAddress },
-            playHere,
-            stop,
-          ]}
-        />
-      );
+      return {
+        title: 'The TV can’t find the film',
+        message,
+        actions: [
+          { label: 'Edit address', icon: 'lan', onPress: editAddress },
+          playHere,
+        ],
+      };
     case 'receiverCannotAuthenticate':
-      return (
-        <StatusView
-          title="The TV can’t log in"
-          message={describeFailure(failure)}
-          actions={[playHere, stop]}
-        />
-      );
+      return { title: 'The TV can’t log in', message, actions: [playHere] };
     default:
-      return (
-        <StatusView
-          title={`Can’t cast ${session.item.title}`}
-          message={describeFailure(failure)}
-          actions={[
-            playHere,
-            {
-              label: 'Retry',
-              icon: 'refresh',
-              onPress: () => dispatch(transferPlayback(session.device)),
-            },
-            stop,
-          ]}
-        />
-      );
+      return {
+        title: 'Can’t cast this film',
+        message,
+        actions: [
+          playHere,
+          { label: 'Retry', onPress: () => dispatch(transferPlayback(device)) },
+        ],
+      };
   }
 }

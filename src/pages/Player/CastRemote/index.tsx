@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/Backdrop';
 import { BarTitle } from '@/components/BarTitle';
 import { CastIconButton } from '@/components/CastIconButton';
+import { PageContent } from '@/components/PageContent';
 import { RoundButton } from '@/components/RoundButton';
 import type { CastDevice } from '@/domain/cast';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -53,21 +54,23 @@ export function CastRemote({ session, device }: CastRemoteProps): ReactNode {
           <BarTitle title={device.name} subtitle={STATE_TEXTS[state]} />
           <CastIconButton />
         </View>
-        <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            isLandscape ? styles.landscapeContent : styles.portraitContent,
-          ]}
-        >
-          <FittedPoster url={item.posterUri} />
-          <View style={isLandscape && styles.landscapeControls}>
-            {failure ? (
-              <CastError session={session} failure={failure} />
-            ) : (
+        {failure ? (
+          <PageContent>
+            <CastError session={session} failure={failure} />
+          </PageContent>
+        ) : (
+          <ScrollView
+            contentContainerStyle={[
+              styles.content,
+              isLandscape ? styles.landscapeContent : styles.portraitContent,
+            ]}
+          >
+            <FittedPoster url={item.posterUri} />
+            <View style={isLandscape && styles.landscapeControls}>
               <RemoteControls session={session} />
-            )}
-          </View>
-        </ScrollView>
+            </View>
+          </ScrollView>
+        )}
       </SafeAreaView>
     </View>
   );

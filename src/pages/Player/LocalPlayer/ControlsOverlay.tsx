@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BarTitle } from '@/components/BarTitle';
 import { CastIconButton } from '@/components/CastIconButton';
 import { RoundButton } from '@/components/RoundButton';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useIsWideWindow } from '@/hooks/useIsWideWindow';
 import { useServices } from '@/hooks/useServices';
 import type { PlaybackSession, PlaybackState } from '@/store/playback/slice';
 import { commonStyles } from '@/theme/commonStyles';
@@ -26,7 +26,6 @@ interface ControlsOverlayProps {
 const STATE_TEXTS: Partial<Record<PlaybackState, string>> = {
   connecting: 'Loading…',
   buffering: 'Buffering…',
-  ended: 'Finished',
 };
 
 export function ControlsOverlay({
@@ -38,7 +37,7 @@ export function ControlsOverlay({
   const { videoPlayer, components } = useServices();
   const insets = useSafeAreaInsets();
   // An iPad in Split View ignores the landscape lock.
-  const isLandscape = useIsLandscape();
+  const isWide = useIsWideWindow();
   const endTimeText = useEndTimeText(session);
   const { item, state } = session;
 
@@ -62,9 +61,7 @@ export function ControlsOverlay({
             title={item.title}
             subtitle={STATE_TEXTS[state] ?? item.year}
           />
-          {isLandscape && (
-            <VolumeSlider session={session} style={styles.volume} />
-          )}
+          {isWide && <VolumeSlider session={session} style={styles.volume} />}
           {videoPlayer.supportsPictureInPicture() && (
             <RoundButton
               icon="picture-in-picture-bottom-right"
@@ -83,7 +80,7 @@ export function ControlsOverlay({
         </View>
         <TransportControls session={session} />
         <View style={styles.footer}>
-          {!isLandscape && <VolumeSlider session={session} />}
+          {!isWide && <VolumeSlider session={session} />}
           <SeekBar session={session} caption={endTimeText} />
         </View>
       </View>

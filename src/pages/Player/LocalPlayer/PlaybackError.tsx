@@ -1,11 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Action } from '@/components/ActionButton';
-import { BarTitle } from '@/components/BarTitle';
-import { PageContent } from '@/components/PageContent';
-import { RoundButton } from '@/components/RoundButton';
 import { StatusView } from '@/components/StatusView';
 import { describeFailure } from '@/domain/describeFailure';
 import type { Failure } from '@/domain/failure';
@@ -15,8 +9,6 @@ import { useServices } from '@/hooks/useServices';
 import { castPromptOpened } from '@/store/cast/slice';
 import { openInVlc } from '@/store/playback/openInVlc';
 import { transferPlayback } from '@/store/playback/session';
-import { commonStyles } from '@/theme/commonStyles';
-import { colors, spacing } from '@/theme/tokens';
 
 interface PlaybackErrorProps {
   item: PlaybackItem;
@@ -28,7 +20,6 @@ export function PlaybackError({
   failure,
 }: PlaybackErrorProps): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const { videoPlayer } = useServices();
   const isUnsupported = failure.kind === 'unsupportedFormat';
 
@@ -58,25 +49,12 @@ export function PlaybackError({
   }
 
   return (
-    <SafeAreaView style={styles.overlay}>
-      <View style={commonStyles.header}>
-        <RoundButton icon="close" label="Close" onPress={navigation.goBack} />
-        <BarTitle title={item.title} subtitle={item.year} />
-      </View>
-      <PageContent>
-        <StatusView
-          icon={isUnsupported ? 'file-cancel-outline' : 'alert-circle-outline'}
-          title={
-            isUnsupported ? 'This film can’t play here' : 'Playback stopped'
-          }
-          message={describeFailure(failure)}
-          actions={actions}
-        />
-      </PageContent>
-    </SafeAreaView>
+    <StatusView
+      icon={isUnsupported ? 'file-cancel-outline' : 'alert-circle-outline'}
+      tone="warning"
+      title={isUnsupported ? 'This film can’t play here' : 'Playback stopped'}
+      message={describeFailure(failure)}
+      actions={actions}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: { flex: 1, padding: spacing.sm, backgroundColor: colors.scrimDark },
-});

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/Backdrop';
 import { useServices } from '@/hooks/useServices';
 import type { VideoViewHandle } from '@/services/nativeComponents/types';
-import { isControllable, type PlaybackSession } from '@/store/playback/slice';
+import type { PlaybackSession } from '@/store/playback/slice';
 import { commonStyles } from '@/theme/commonStyles';
 import { ControlsOverlay } from './ControlsOverlay';
-import { PlaybackError } from './PlaybackError';
+import { MessageOverlay } from './MessageOverlay';
 import { TapSurface } from './TapSurface';
 import { useControlsVisibility } from './useControlsVisibility';
 import { useFullScreen } from './useFullScreen';
@@ -19,21 +19,17 @@ export function LocalPlayer({
 }): ReactNode {
   const { VideoView } = useServices().components;
   const videoViewRef = useRef<VideoViewHandle>(null);
-  const controls = useControlsVisibility(session.state === 'playing');
-  useFullScreen(session.state);
+  const { state } = session;
+  const controls = useControlsVisibility(state === 'playing');
+  useFullScreen(state);
 
   return (
     <View style={commonStyles.fill}>
       <StatusBar hidden />
       <VideoView ref={videoViewRef} style={styles.video} />
-      {!isControllable(session) && (
-        <Backdrop
-          posterUri={session.item.posterUri}
-          backdropUri={session.failure ? undefined : session.item.backdropUri}
-        />
-      )}
-      {session.failure ? (
-        <PlaybackError item={session.item} failure={session.failure} />
+      {state === 'connecting' && <Backdrop {...session.item} />}
+      {state === 'ended' || state === 'error' ? (
+        <MessageOverlay session={session} />
       ) : (
         <>
           <TapSurface

@@ -23,13 +23,14 @@ export function SeekBar({ session, caption }: SeekBarProps): ReactNode {
   const [draggedSec, setDraggedSec] = useState<number>();
   const { durationSec } = session;
   const positionSec = draggedSec ?? session.positionSec;
+  const remainingSec = durationSec && durationSec - positionSec;
 
   return (
     <View>
       <ControlSlider
         label="Position"
         valueText={`${formatPosition(positionSec)} of ${formatPosition(durationSec ?? 0)}`}
-        color={colors.accent}
+        color={durationSec ? colors.accent : colors.transparent}
         disabled={!isControllable(session) || !durationSec}
         // Without a step, Android's slider has only 128 positions.
         step={STEP_SEC}
@@ -53,7 +54,7 @@ export function SeekBar({ session, caption }: SeekBarProps): ReactNode {
         </Text>
         <Text variant="bodySmall" style={commonStyles.tabularFigures}>
           {joinCaptionParts([
-            durationSec && `−${formatPosition(durationSec - positionSec)}`,
+            remainingSec && `−${formatPosition(remainingSec)}`,
             caption,
           ])}
         </Text>

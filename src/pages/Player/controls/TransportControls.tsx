@@ -10,7 +10,11 @@ import { commonStyles } from '@/theme/commonStyles';
 import { colors, iconSizes, radii } from '@/theme/tokens';
 
 const MAIN_BUTTON = { diameter: 72, iconSize: iconSizes.xl };
-const SKIP_BUTTON = { diameter: 60, iconSize: iconSizes.xl };
+const SKIP_BUTTON = {
+  diameter: 60,
+  iconSize: 36,
+  backgroundColor: colors.scrimLight,
+};
 
 export function TransportControls({
   session,

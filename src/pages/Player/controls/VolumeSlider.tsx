@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { setVolume } from '@/store/playback/controls';
 import { isControllable, type PlaybackSession } from '@/store/playback/slice';
 import { commonStyles } from '@/theme/commonStyles';
-import { colors, iconSizes, spacing } from '@/theme/tokens';
+import { colors, iconSizes, layout, spacing } from '@/theme/tokens';
 import { ControlSlider } from './ControlSlider';
 
 interface VolumeSliderProps {
@@ -18,7 +18,9 @@ const SCREEN_READER_STEP = 0.05;
 
 export function VolumeSlider({ session, style }: VolumeSliderProps): ReactNode {
   const dispatch = useAppDispatch();
-  const { volume = 0, device } = session;
+  const { volume, device } = session;
+  if (volume === undefined) return <View style={[styles.row, style]} />;
+
   return (
     <View style={[styles.row, style]}>
       <Icon source="volume-low" size={iconSizes.md} />
@@ -41,5 +43,10 @@ export function VolumeSlider({ session, style }: VolumeSliderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: layout.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionBar } from '@/components/ActionBar';
 import { ActionButton } from '@/components/ActionButton';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { usePlaybackActions } from '@/hooks/usePlaybackActions';
@@ -8,7 +7,7 @@ import { selectIsOffline } from '@/store/app/slice';
 import { selectFilm } from '@/store/catalog/selectors';
 import { selectDownloadedFilmIds } from '@/store/downloads/selectors';
 
-export function PlayBar({ filmId }: { filmId: string }): ReactNode {
+export function PlayButtons({ filmId }: { filmId: string }): ReactNode {
   const { playHere, requestCast } = usePlaybackActions();
   const film = useAppSelector(state => selectFilm(state, filmId));
   const isOffline = useAppSelector(selectIsOffline);
@@ -16,7 +15,7 @@ export function PlayBar({ filmId }: { filmId: string }): ReactNode {
   const canStream = film !== undefined && !isOffline;
 
   return (
-    <ActionBar>
+    <>
       <ActionButton
         label={film?.positionSec ? 'Resume here' : 'Play here'}
         icon="play"
@@ -32,7 +31,7 @@ export function PlayBar({ filmId }: { filmId: string }): ReactNode {
         onPress={() => requestCast({ filmId })}
         style={styles.cast}
       />
-    </ActionBar>
+    </>
   );
 }
 
