@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
+  ScrollView,
   StyleSheet,
   type TextInputProps,
   View,
@@ -36,7 +37,9 @@ export function PromptDialog(props: PromptDialogProps): ReactNode {
             overlayAccessibilityLabel="Close"
             contentContainerStyle={styles.dialog}
           >
-            <PromptForm {...props} />
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <PromptForm {...props} />
+            </ScrollView>
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '90%',
     maxWidth: 420,
+    maxHeight: '100%',
     alignSelf: 'center',
     borderRadius: radii.sheet,
     backgroundColor: colors.sheet,
