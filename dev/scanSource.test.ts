@@ -49,7 +49,7 @@ test('prints the cause of a failure and exits with 1', async () => {
     exitCode: 1,
     stdout: '',
     stderr:
-      'The server needs a valid user name and password.\nUnsuccessful HTTP response: status=401\n',
+      'The server’s login is missing or wrong. Check the user name and password.\nUnsuccessful HTTP response: status=401\n',
   });
 });
 

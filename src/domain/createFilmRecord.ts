@@ -19,10 +19,13 @@ const LOOKUP_FIELDS = ['title', 'year', 'tmdbId', 'imdbId'] as const;
 /** Returns `previous` itself if the file is unchanged, so that nothing renders or is written. */
 export function createFilmRecord(
   source: Source,
-  file: ScannedFile,
+  scannedFile: ScannedFile,
   previous: FilmRecord | undefined,
   scannedAt: number,
 ): FilmRecord {
+  const file = scannedFile.hasNfoError
+    ? { ...scannedFile, hasNfoError: undefined, nfo: previous?.nfo }
+    : scannedFile;
   if (previous && isUnchanged(previous, file)) return previous;
 
   // A DLNA relativePath is an identifier, and a slash in a DLNA title separates no directories.

@@ -20,7 +20,8 @@ const FAILURE_TEXTS: Record<
   timeout: 'The server took too long to answer. It may still be waking up.',
   unreachable:
     'The server can’t be reached. Check that it’s switched on and on the same network.',
-  unauthorized: 'The server needs a valid user name and password.',
+  unauthorized:
+    'The server’s login is missing or wrong. Check the user name and password.',
   forbidden: 'The server doesn’t allow access to this address.',
   notFound: 'The server has nothing at this address.',
   serverError: 'The server had a problem. Try again in a moment.',

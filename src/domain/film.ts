@@ -24,6 +24,8 @@ export interface ScannedFile {
   sizeBytes?: number;
   runtimeMin?: number;
   nfo?: NfoFields;
+  /** The server failed on the .nfo file, so the fields of the last scan still apply. */
+  hasNfoError?: boolean;
   /** An image file beside the video, such as poster.jpg. It outranks the movie database. */
   posterUrl?: string;
   backdropUrl?: string;

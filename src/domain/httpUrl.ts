@@ -10,3 +10,12 @@ export function parseHttpUrl(
     return undefined;
   }
 }
+
+export function decodeUrlPath(path: string): string {
+  try {
+    return decodeURIComponent(path);
+  } catch {
+    // A server escapes a name's bytes as they are, and old volumes store Latin-1.
+    return unescape(path);
+  }
+}

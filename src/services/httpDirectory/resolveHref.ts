@@ -1,4 +1,4 @@
-import { parseHttpUrl } from '@/domain/httpUrl';
+import { decodeUrlPath, parseHttpUrl } from '@/domain/httpUrl';
 
 export interface DirectoryEntry {
   /** Decoded, in Unicode form NFC. */
@@ -24,7 +24,7 @@ export function resolveHref(
   if (!segment) return undefined;
 
   const isDirectory = segment.endsWith('/');
-  const name = decodePath(isDirectory ? segment.slice(0, -1) : segment);
+  const name = decodeUrlPath(isDirectory ? segment.slice(0, -1) : segment);
   if (name === '.' || name === '..' || name.includes('/')) return undefined;
   return { name: name.normalize(), url: directoryUrl + segment, isDirectory };
 }
@@ -33,7 +33,8 @@ export function resolveHref(
 export function isSameLocation(firstUrl: string, secondUrl: string): boolean {
   return (
     firstUrl === secondUrl ||
-    decodePath(removeQuery(firstUrl)) === decodePath(removeQuery(secondUrl))
+    decodeUrlPath(removeQuery(firstUrl)) ===
+      decodeUrlPath(removeQuery(secondUrl))
   );
 }
 
@@ -51,13 +52,4 @@ function findChildSegment(
   return parentPath && isSameLocation(url.origin + parentPath, directoryUrl)
     ? segment
     : undefined;
-}
-
-function decodePath(path: string): string {
-  try {
-    return decodeURIComponent(path);
-  } catch {
-    // A server escapes a name's bytes as they are, and old volumes store Latin-1.
-    return unescape(path);
-  }
 }

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { getFailure } from '@/domain/failure';
 import type { NfoFields, ScannedFile } from '@/domain/film';
 import { MAX_DIRECTORY_DEPTH } from '@/domain/limits';
 import { getVideoMimeType } from '@/domain/videoFile';
@@ -144,8 +145,13 @@ async function scanVideo(
     posterUrl: sidecars.posterUrl,
     backdropUrl: sidecars.backdropUrl,
   };
-  const nfo = await fetchNfoFields(scan, sidecars.nfoUrls, sidecarIndex);
-  if (nfo) file.nfo = nfo;
+  try {
+    const nfo = await fetchNfoFields(scan, sidecars.nfoUrls, sidecarIndex);
+    if (nfo) file.nfo = nfo;
+  } catch (error) {
+    if (getFailure(error).kind !== 'serverError') throw error;
+    file.hasNfoError = true;
+  }
 
   throwIfAborted(scan.context.signal);
   scan.options.onFiles?.([file]);

@@ -38,6 +38,20 @@ test('keeps the cached films when a rescan fails', async () => {
   expect(getFileNames(app)).toEqual([ALIEN]);
 });
 
+test('an .nfo file that answers 500 keeps its cached fields and does not fail the scan', async () => {
+  const files = {
+    [ALIEN]: 1,
+    'Alien.1979.nfo': '<movie><plot>Own plot</plot></movie>',
+  };
+  const app = await createScannedLibrary(files);
+  app.httpClient.requestBytes = async () => ({ status: 500, headers: {} });
+
+  await rescanLibrary(app, { ...files, [JAWS]: 1 });
+
+  expect(getFileNames(app)).toEqual([ALIEN, JAWS]);
+  expect(getFilm(app).metadata.plot).toBe('Own plot');
+});
+
 test('names the exceeded limit in the toast of a failed rescan', async () => {
   const app = await createScannedLibrary([ALIEN]);
   app.httpClient.setFailure({
