@@ -9,6 +9,7 @@ import type { Fakes } from './fakes/createFakes';
 import type { Scenario } from './scenarios/types';
 
 const DEMO_CLIP_DURATION_SEC = 150;
+const DEMO_CLIP_BYTES = 1_400_000;
 
 /** Combines the fakes with those real adapters that also run in a browser. */
 export function createDevServices(
@@ -42,6 +43,8 @@ export function createDevServices(
     services.keyValueStorage = keyValueStorage;
     services.secretStore = keyValueStorage;
     fakes.movieDb.setDelay(60);
+    fakes.downloadFiles.getRemoteSize = url =>
+      fakes.dlnaClient.findFileSize(url) ?? DEMO_CLIP_BYTES;
     fakes.googleCast.durationSec = DEMO_CLIP_DURATION_SEC;
     fakes.dlnaRenderer.durationSec = DEMO_CLIP_DURATION_SEC;
   }

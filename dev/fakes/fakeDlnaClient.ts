@@ -55,6 +55,12 @@ export class FakeDlnaClient extends FaultInjector implements DlnaClient {
     this.addContainer(root);
   }
 
+  findFileSize(streamUrl: string): number | undefined {
+    return this.listings
+      .flatMap(listing => listing.files)
+      .find(file => file.streamUrl === streamUrl)?.sizeBytes;
+  }
+
   async discoverServers(
     onServer: (server: DlnaServer) => void,
     signal?: AbortSignal,

@@ -73,6 +73,8 @@ export class FakeMovieDb extends FaultInjector implements MovieDb {
   }
 }
 
+/** The leading space makes a search match from the start of a word. */
 function getTitleKey(title: string): string {
-  return normalizeText(title).replace(/[^\p{L}\p{N}]/gu, '');
+  const words = normalizeText(title).match(/[\p{L}\p{N}]{2,}/gu) ?? ['?'];
+  return ` ${words.join(' ')}`;
 }

@@ -126,6 +126,15 @@ export const castScenarios: Scenario[] = [
     expectedTexts: ['Connection lost', 'Resume on this device'],
   },
   {
+    name: 'details-casting',
+    async start(app) {
+      await openRemote(app);
+      openTab(app, 'Library');
+      await openDetails(app, 'Dune');
+    },
+    expectedTexts: ['This film is on the TV now.', 'Remote'],
+  },
+  {
     name: 'cast-mini-controller',
     async start(app) {
       await openRemote(app);

@@ -70,7 +70,7 @@ export const detailsScenarios: Scenario[] = [
       await showFilm(app, 'Moon');
       app.fakes.networkMonitor.setConnectionType('none');
     },
-    expectedTexts: ['This film can play once you’re back'],
+    expectedTexts: ['This film can play once you’re connected again.'],
   },
   {
     name: 'fix-match-results',

@@ -18,7 +18,7 @@ export function DlnaAddressDialog({
   onDismiss,
 }: DlnaAddressDialogProps): ReactNode {
   const { dlnaClient } = useServices();
-  const { request, startRequest } = useRequest<DlnaServer>();
+  const { request, startRequest, resetRequest } = useRequest<DlnaServer>();
 
   async function connectToServer(address: string): Promise<void> {
     const outcome = await startRequest(signal =>
@@ -35,7 +35,11 @@ export function DlnaAddressDialog({
       message="Your NAS or router shows it in its network settings. Add the port if you know it."
       label="Server address"
       initialText={initialAddress}
-      inputProps={{ inputMode: 'url', placeholder: 'e.g. 192.168.1.20:8200' }}
+      inputProps={{
+        inputMode: 'url',
+        onChange: resetRequest,
+        placeholder: 'e.g. 192.168.1.20:8200',
+      }}
       error={
         request.status === 'failed'
           ? describeAddressFailure(request.failure)

@@ -23,7 +23,7 @@ const STATE_PREFIXES: Record<PlaybackState, string> = {
   paused: 'Paused on',
   buffering: 'Loading on',
   ended: 'Finished on',
-  error: 'Stopped on',
+  error: 'Problem with',
 };
 
 export function MiniController(): ReactNode {

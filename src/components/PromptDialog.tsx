@@ -34,7 +34,9 @@ export function PromptDialog(props: PromptDialogProps): ReactNode {
           <Modal
             visible
             onDismiss={props.onDismiss}
-            overlayAccessibilityLabel="Close"
+            // A stray tap outside must not discard the text.
+            dismissable={false}
+            dismissableBackButton
             contentContainerStyle={styles.dialog}
           >
             <ScrollView keyboardShouldPersistTaps="handled">

@@ -13,6 +13,7 @@ interface ToggleProps {
 export function Toggle({ label, ...props }: ToggleProps): ReactNode {
   return (
     <Switch
+      accessible
       accessibilityLabel={label}
       color={colors.text}
       thumbColor={colors.text}

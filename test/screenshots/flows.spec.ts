@@ -88,3 +88,78 @@ test('an address with the test login opens the private folder', async ({
   await expect(page.getByText('6 films', { exact: true })).toBeVisible();
   expect(pageErrors).toEqual([]);
 });
+
+test('fast typing and deleting on a slow device leaves the grid whole', async ({
+  page,
+  pageErrors,
+}) => {
+  await addDemoSource(page);
+  await page.getByLabel('Search films').click();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+
+  for (const query of ['alien', 'zzz', 'comedy']) {
+    await page.keyboard.type(query);
+    for (let index = 0; index < query.length; index += 1) {
+      await page.keyboard.press('Backspace');
+    }
+  }
+
+  await expect(page.getByLabel('Alien, 1979')).toBeInViewport();
+  expect(pageErrors).toEqual([]);
+});
+
+test('the grid returns after an empty listing', async ({
+  page,
+  pageErrors,
+}) => {
+  await addDemoSource(page);
+  await expect(page.getByText('28 films', { exact: true })).toBeVisible();
+  const emptyListing = {
+    body: '<title>Index of /</title>',
+    headers: { 'Access-Control-Allow-Origin': '*' },
+  };
+  await page.route(
+    `${DEMO_ORIGIN}/films/`,
+    route => route.fulfill(emptyListing),
+    { times: 1 },
+  );
+  await clickControl(page, 'More options');
+  await clickControl(page, /^Rescan,/);
+
+  await clickControl(page, 'Rescan');
+
+  await expect(page.getByLabel('Alien, 1979')).toBeInViewport();
+  expect(pageErrors).toEqual([]);
+});
+
+test('the grid follows a change of the pinned container', async ({
+  page,
+  pageErrors,
+}) => {
+  await page.goto('/');
+  for (const name of [
+    'Find DLNA servers',
+    /^DiskStation/,
+    /^Video/,
+    /^Films/,
+    /^Classics/,
+    'Pin this folder',
+  ]) {
+    await clickControl(page, name);
+  }
+  await page.getByLabel('Sources', { exact: true }).click();
+
+  for (const name of [
+    'Options for DiskStation',
+    'Change pinned folder',
+    /^Video/,
+    /^Films/,
+    'Pin this folder',
+  ]) {
+    await clickControl(page, name);
+  }
+
+  await expect(page.getByLabel('Alien, 1979')).toBeInViewport();
+  expect(pageErrors).toEqual([]);
+});

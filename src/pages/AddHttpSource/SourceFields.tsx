@@ -11,6 +11,7 @@ interface SourceFieldsProps {
   addressError: string | undefined;
   showsCredentials: boolean;
   onChange: (changes: Partial<FormValues>) => void;
+  onSubmit: () => void;
   /** The result of a test. It follows the address, where a small phone shows it without scrolling. */
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export function SourceFields({
   addressError,
   showsCredentials,
   onChange,
+  onSubmit,
   children,
 }: SourceFieldsProps): ReactNode {
   return (
@@ -45,6 +47,8 @@ export function SourceFields({
             label="Password"
             autoComplete="current-password"
             secureTextEntry
+            enterKeyHint="go"
+            onSubmitEditing={onSubmit}
             value={values.password}
             onChangeText={password => onChange({ password })}
           />

@@ -84,7 +84,9 @@ export function AddHttpSourcePage({
     Keyboard.dismiss();
     resetRequests();
     const outcome = await save.startRequest(async signal => {
-      if (!skipCheck) {
+      // A saved source opens with its own credentials.
+      const opensSavedSource = form.isDuplicate && !input.credentials;
+      if (!skipCheck && !opensSavedSource) {
         await httpDirectoryClient.checkDirectory({ ...input, signal });
       }
       return dispatch(saveHttpSource(input, source?.id));
@@ -92,6 +94,8 @@ export function AddHttpSourcePage({
     handleOutcome(outcome);
   }
 
+  const isIdle =
+    test.request.status === 'idle' && save.request.status === 'idle';
   return (
     <Page>
       <StackHeader title={source ? 'Edit HTTP folder' : 'Add HTTP folder'} />
@@ -101,7 +105,14 @@ export function AddHttpSourcePage({
           addressError={form.addressError}
           showsCredentials={needsCredentials || hasCredentials}
           onChange={handleChange}
+          onSubmit={() => saveSource()}
         >
+          {isScanUnauthorized && !form.isEdited && isIdle && (
+            <FailureNotice
+              failure={{ kind: 'unauthorized' }}
+              hasCredentials={hasCredentials}
+            />
+          )}
           <TestNotice request={test.request} hasCredentials={hasCredentials} />
           {save.request.status === 'failed' && (
             <FailureNotice

@@ -20,6 +20,8 @@ export interface FormValues {
 export interface SourceForm {
   values: FormValues;
   isEdited: boolean;
+  /** Whether a new source would repeat the address of a saved one. */
+  isDuplicate: boolean;
   addressError?: string;
   updateValues: (changes: Partial<FormValues>) => void;
   /** Returns the form as a source, or sets `addressError` and returns undefined. */
@@ -54,14 +56,14 @@ export function useSourceForm(
 
   function updateValues(changes: Partial<FormValues>): void {
     setValues(current => ({ ...current, ...changes }));
-    // A stored password belongs to its origin, so for another it must be typed again.
+    // Stored credentials belong to their origin, so for another they must be typed again.
     if (
       editedSource &&
       changes.address !== undefined &&
       parseHttpUrl(changes.address)?.origin !==
         new URL(editedSource.baseUrl).origin
     ) {
-      setValues(current => ({ ...current, password: '' }));
+      setValues(current => ({ ...current, username: '', password: '' }));
     }
     setIsEdited(true);
     setAddressError(undefined);
@@ -89,7 +91,15 @@ export function useSourceForm(
     return { name, baseUrl, includeSubdirectories, credentials };
   }
 
-  return { values, isEdited, addressError, updateValues, validateForm };
+  const isDuplicate = !editedSource && duplicate !== undefined;
+  return {
+    values,
+    isEdited,
+    isDuplicate,
+    addressError,
+    updateValues,
+    validateForm,
+  };
 }
 
 function describeInvalidAddress(address: string): string {

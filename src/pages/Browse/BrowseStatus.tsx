@@ -9,6 +9,7 @@ import type { RequestState } from '@/hooks/useRequest';
 interface BrowseStatusProps {
   request: RequestState<unknown>;
   isOffline: boolean;
+  isPinned: boolean;
   onRetry: () => void;
 }
 
@@ -16,10 +17,22 @@ interface BrowseStatusProps {
 export function BrowseStatus({
   request,
   isOffline,
+  isPinned,
   onRetry,
 }: BrowseStatusProps): ReactNode {
   const navigation = useNavigation();
-  if (isOffline) return <UnpinnedOfflineView />;
+  if (isOffline && !isPinned) return <UnpinnedOfflineView />;
+  if (isOffline) {
+    return (
+      <StatusView
+        icon="wifi-off"
+        tone="warning"
+        title="You’re offline"
+        message="The pinned folder is still in your library."
+        actions={[{ label: 'Go back', onPress: navigation.goBack }]}
+      />
+    );
+  }
 
   switch (request.status) {
     case 'failed':

@@ -5,7 +5,9 @@ import { ActionButton } from '@/components/ActionButton';
 import { Page } from '@/components/Page';
 import { PageContent } from '@/components/PageContent';
 import { StackHeader } from '@/components/StackHeader';
+import { describePath } from '@/domain/describeSource';
 import type { ScannedFile } from '@/domain/film';
+import { hasLibrary } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useRequest } from '@/hooks/useRequest';
 import type { PageProps } from '@/router/routes';
@@ -56,12 +58,16 @@ export function BrowsePage({
 
   const listing =
     request.status === 'succeeded' && !isOffline ? request.result : undefined;
+  const isPinned = source !== undefined && hasLibrary(source);
   const hasRows =
     listing !== undefined &&
     listing.containers.length + listing.files.length > 0;
   return (
     <Page>
-      <StackHeader title={source?.name ?? ''} />
+      <StackHeader
+        title={source?.name ?? ''}
+        subtitle={isPinned ? `Pinned: ${describePath(source)}` : undefined}
+      />
       <Breadcrumb
         titles={titles}
         onGoUp={levelCount => navigation.pop(levelCount)}
@@ -79,6 +85,7 @@ export function BrowsePage({
           <BrowseStatus
             request={request}
             isOffline={isOffline}
+            isPinned={isPinned}
             onRetry={loadListing}
           />
         </PageContent>

@@ -73,8 +73,16 @@ function DownloadButton({ filmId }: { filmId: string }): ReactNode {
       icon={isDone ? 'check-circle' : 'progress-download'}
       label={isDone ? 'On this device' : activeLabel}
       color={isDone ? colors.success : colors.accentText}
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Downloads' }, { pop: true })
+      // Until it is done, the second tap of a double tap must lead nowhere.
+      onPress={
+        isDone
+          ? () =>
+              navigation.navigate(
+                'Tabs',
+                { screen: 'Downloads' },
+                { pop: true },
+              )
+          : undefined
       }
     />
   );
@@ -87,7 +95,7 @@ interface LabelledIconButtonProps {
   isSelected?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 function LabelledIconButton({
@@ -101,7 +109,7 @@ function LabelledIconButton({
 }: LabelledIconButtonProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={onPress && 'button'}
       aria-label={label}
       aria-selected={isSelected}
       aria-busy={isBusy}

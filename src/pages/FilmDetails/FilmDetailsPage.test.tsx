@@ -180,3 +180,13 @@ describe('a running download', () => {
     expect(getCardLabels()).toEqual(['Alien, 1979, on this device']);
   });
 });
+
+test('names a source that cannot be reached', async () => {
+  const app = await launchAppWithFilms([ALIEN]);
+  await openFilm('Alien');
+  app.httpClient.setFailure({ kind: 'unreachable' });
+
+  await act(() => rescanLibrary(app));
+
+  expect(screen.getByText('Can’t reach Home NAS')).toBeOnTheScreen();
+});

@@ -14,29 +14,22 @@ import {
   selectApiKeyStatus,
   selectLookupProgress,
 } from '@/store/lookup/slice';
+import { selectCastItem } from '@/store/playback/slice';
 import { selectScanStatus } from '@/store/scan/slice';
+import { AvailabilityNotice, CastNotice } from './ConnectionNotices';
 import { ResumeNotice } from './ResumeNotice';
 
 export function FilmNotices({ film }: { film: Film }): ReactNode {
   const isOffline = useAppSelector(selectIsOffline);
   const download = useAppSelector(state => selectFilmDownload(state, film.id));
+  const isBeingCast = useAppSelector(selectCastItem)?.filmId === film.id;
   const isDownloaded = download?.state === 'done';
 
   return (
     <>
-      {isOffline && (
-        <Notice
-          icon="wifi-off"
-          tone="warning"
-          title="You’re offline"
-          message={
-            isDownloaded
-              ? 'This film plays from its copy on this device.'
-              : 'This film can play once you’re back on your home network.'
-          }
-        />
-      )}
-      {!!film.positionSec && <ResumeNotice film={film} />}
+      <AvailabilityNotice film={film} />
+      <CastNotice filmId={film.id} />
+      {!!film.positionSec && !isBeingCast && <ResumeNotice film={film} />}
       {download && !isDownloaded && <DownloadNotice download={download} />}
       {film.metadata.provider === 'fallback' && !isOffline && (
         <MatchNotice film={film} />

@@ -5,13 +5,7 @@ import {
   type ListRenderItem,
   type ViewToken,
 } from '@shopify/flash-list';
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import type { LibraryEntry } from '@/domain/libraryEntry';
 import type { Source } from '@/domain/source';
@@ -39,8 +33,8 @@ function getFilmKey(entry: LibraryEntry): string {
 
 export function FilmGrid({ source }: { source: Source }): ReactNode {
   const dispatch = useAppDispatch();
-  // Deferred, so that a keystroke appears in the search field before the grid follows.
-  const entries = useDeferredValue(useAppSelector(selectVisibleEntries));
+  // FlashList changes its own state while it renders, so its data must not be deferred.
+  const entries = useAppSelector(selectVisibleEntries);
   const { loadedEntries, loadMoreEntries } = useLoadedEntries(entries);
   const columnCount = useColumnCount();
   const bottomInset = useBottomInset();

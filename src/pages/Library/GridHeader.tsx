@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SearchField } from '@/components/SearchField';
+import { TextButton } from '@/components/TextButton';
 import { formatCount } from '@/domain/formatting';
 import type { Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -11,7 +12,12 @@ import {
   selectIsSearchActive,
   selectVisibleEntries,
 } from '@/store/library/selectors';
-import { queryChanged, selectQuery } from '@/store/library/slice';
+import {
+  filtersCleared,
+  queryChanged,
+  selectHasFilters,
+  selectQuery,
+} from '@/store/library/slice';
 import { layout, spacing } from '@/theme/tokens';
 import { ContinueWatchingRow } from './ContinueWatchingRow';
 import { FilterBar } from './FilterBar';
@@ -43,6 +49,8 @@ export function GridHeader({ source }: { source: Source }): ReactNode {
 }
 
 function GridSections(): ReactNode {
+  const dispatch = useAppDispatch();
+  const hasFilters = useAppSelector(selectHasFilters);
   const isSearchActive = useAppSelector(selectIsSearchActive);
   const resultCount = useAppSelector(
     state => selectVisibleEntries(state).length,
@@ -51,7 +59,17 @@ function GridSections(): ReactNode {
 
   if (isSearchActive) {
     return (
-      resultCount > 0 && <Heading text={formatCount(resultCount, 'result')} />
+      resultCount > 0 && (
+        <View style={styles.results}>
+          <Heading text={formatCount(resultCount, 'result')} />
+          {hasFilters && (
+            <TextButton
+              label="Clear filters"
+              onPress={() => dispatch(filtersCleared())}
+            />
+          )}
+        </View>
+      )
     );
   }
   return (
@@ -79,6 +97,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: CELL_INSET,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
+  },
+  results: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
   },
   controls: { maxWidth: layout.maxContentWidth, gap: spacing.md },
 });

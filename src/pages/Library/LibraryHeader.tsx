@@ -82,11 +82,13 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
         />
       </Pressable>
       <CastIconButton />
-      <RoundButton
-        icon="dots-vertical"
-        label="More options"
-        onPress={() => setOpenSheet('menu')}
-      />
+      {hasLibrary(source) && (
+        <RoundButton
+          icon="dots-vertical"
+          label="More options"
+          onPress={() => setOpenSheet('menu')}
+        />
+      )}
       {openSheet === 'sources' && (
         <MenuSheet
           title="Switch source"

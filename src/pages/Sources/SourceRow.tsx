@@ -9,13 +9,12 @@ import { SOURCE_ICONS } from '@/components/sourceIcons';
 import { describeSource } from '@/domain/describeSource';
 import { hasLibrary, type Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { rescanSource } from '@/store/scan/thunks';
 import {
   selectActiveSourceId,
-  serverLocated,
   sourceActivated,
   sourceUpdated,
 } from '@/store/sources/slice';
+import { changeDlnaServer } from '@/store/sources/thunks';
 import { colors } from '@/theme/tokens';
 import { DeleteSourceSheet } from './DeleteSourceSheet';
 
@@ -107,10 +106,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
       {overlay === 'editAddress' && (
         <DlnaAddressDialog
           initialAddress={source.host}
-          onServerFound={server => {
-            dispatch(serverLocated({ sourceId, server }));
-            void dispatch(rescanSource(sourceId));
-          }}
+          onServerFound={server => dispatch(changeDlnaServer(sourceId, server))}
           onDismiss={closeOverlay}
         />
       )}

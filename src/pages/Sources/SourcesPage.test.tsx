@@ -102,3 +102,15 @@ test('the stored password does not follow the address to another server', async 
 
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
 });
+
+test('adding a protected source again opens it without asking for its login', async () => {
+  const credentials = { username: 'demo', password: 'secret' };
+  await launchAppWithFilms([ALIEN], { credentials });
+  await pressButton('Sources');
+  await pressButton(/^Add HTTP folder/);
+
+  await typeText('Folder address', 'http://192.168.1.20/films');
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Alien, 1979' })).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import { createAppSelector } from '../createAppSelector';
 import { selectDownloadedFilmIds } from '../downloads/selectors';
 import { selectManualMatchIds } from '../filmUserData/selectors';
 import { selectUserDataByFilmId } from '../filmUserData/slice';
+import { selectCastItem } from '../playback/slice';
 import { selectSortOrder } from '../settings/slice';
 import { selectActiveSourceId } from '../sources/slice';
 import type { RootState } from '../types';
@@ -82,16 +83,21 @@ export const selectVisibleFilmIds = createAppSelector(
   entries => entries.map(entry => entry.filmId),
 );
 
-/** The active source's films that have a resume position, most recently played first. */
+/** The active source's films that have a resume position and are not being cast, most recently played first. */
 export const selectContinueWatchingIds = createAppSelector(
-  [selectUserDataByFilmId, state => state.catalog.films, selectActiveSourceId],
-  (userDataByFilmId, films, sourceId) => {
+  [
+    selectUserDataByFilmId,
+    state => state.catalog.films,
+    selectActiveSourceId,
+    state => selectCastItem(state)?.filmId,
+  ],
+  (userDataByFilmId, films, sourceId, castFilmId) => {
     const getPlayedAt = (filmId: string): number =>
       userDataByFilmId[filmId]?.playedAt ?? 0;
     return Object.keys(userDataByFilmId)
       .filter(filmId => userDataByFilmId[filmId]?.positionSec)
       .filter(filmId => getSourceId(filmId) === sourceId)
-      .filter(filmId => getRow(films, filmId))
+      .filter(filmId => filmId !== castFilmId && getRow(films, filmId))
       .sort((a, b) => getPlayedAt(b) - getPlayedAt(a));
   },
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },

@@ -3,6 +3,8 @@ import {
   formatFilmList,
   MAX_MAILTO_LENGTH,
 } from '@/domain/filmListEmail';
+import { isUnidentified } from '@/domain/resolveMetadata';
+import { selectFilmRecord } from '../catalog/selectors';
 import { snackbarShown } from '../snackbar/slice';
 import { selectActiveSource } from '../sources/slice';
 import type { AsyncAppThunk } from '../types';
@@ -12,7 +14,12 @@ export function emailFilmList(): AsyncAppThunk {
   return async (dispatch, getState, { sharing }) => {
     const subject = `Films on ${selectActiveSource(getState())?.name}`;
     const body = formatFilmList(
-      selectEntriesByTitle(getState()).map(entry => entry.metadata),
+      selectEntriesByTitle(getState()).map(({ filmId, metadata }) => {
+        // The Library shows such a film's file name, which would repeat the year.
+        const record =
+          isUnidentified(metadata) && selectFilmRecord(getState(), filmId);
+        return record ? { ...metadata, title: record.parsedTitle } : metadata;
+      }),
     );
     // Encoding only lengthens the body, so a long one is not encoded at all.
     const mailtoUrl =

@@ -46,6 +46,8 @@ export const playbackSlice = createSlice({
   selectors: {
     selectSession: ({ session }) => session,
     selectCastSession: ({ session }) => (session?.device ? session : undefined),
+    selectCastItem: ({ session }) =>
+      session?.device && isControllable(session) ? session.item : undefined,
     selectCastDevice: ({ session }) => session?.device,
   },
 });
@@ -57,5 +59,9 @@ export function isControllable({ state }: PlaybackSession): boolean {
 
 export const { sessionStarted, sessionUpdated, sessionEnded } =
   playbackSlice.actions;
-export const { selectSession, selectCastSession, selectCastDevice } =
-  playbackSlice.selectors;
+export const {
+  selectSession,
+  selectCastSession,
+  selectCastItem,
+  selectCastDevice,
+} = playbackSlice.selectors;

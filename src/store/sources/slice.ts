@@ -51,6 +51,10 @@ export const sourcesSlice = createSlice({
   selectors: {
     selectSources: state => state.items,
     selectSource: findSource,
+    selectDlnaSourceByUdn: (state, deviceUdn: string) =>
+      state.items
+        .filter(source => source.mode === 'dlna')
+        .find(source => source.deviceUdn === deviceUdn),
     selectHttpSourceByUrl: (state, baseUrl: string | undefined) =>
       state.items.find(
         source => source.mode === 'http' && source.baseUrl === baseUrl,
@@ -77,6 +81,7 @@ export const {
 export const {
   selectSources,
   selectSource,
+  selectDlnaSourceByUdn,
   selectHttpSourceByUrl,
   selectActiveSourceId,
   selectActiveSource,

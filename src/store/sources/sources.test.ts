@@ -19,7 +19,12 @@ import { selectSession } from '../playback/slice';
 import { copyStreamUrl } from '../stream/copyStreamUrl';
 import { authorizeUrl } from './credentials';
 import { selectSources } from './slice';
-import { deleteSource, saveDlnaSource, saveHttpSource } from './thunks';
+import {
+  changeDlnaServer,
+  deleteSource,
+  saveDlnaSource,
+  saveHttpSource,
+} from './thunks';
 
 const OTHER_URL = 'http://192.168.1.77/share/';
 
@@ -50,6 +55,18 @@ test('adding a DLNA server twice keeps its source and pin', async () => {
 
   expect(selectSources(store.getState())).toMatchObject([
     { pinnedPath: '/Films' },
+  ]);
+});
+
+test('a DLNA source cannot take the server of another', async () => {
+  const { store, dlnaClient } = await createPinnedLibrary([ALIEN]);
+  store.dispatch(saveDlnaSource(dlnaClient.servers[1]));
+
+  await store.dispatch(changeDlnaServer(SOURCE_ID, dlnaClient.servers[1]));
+
+  expect(selectSources(store.getState())).toMatchObject([
+    { host: '192.168.1.20' },
+    { host: '192.168.1.42' },
   ]);
 });
 

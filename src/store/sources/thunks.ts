@@ -1,18 +1,21 @@
 import type { Credentials } from '@/domain/credentials';
 import { encodeContainerPath } from '@/domain/containerPath';
+import { createDefaultName } from '@/domain/describeSource';
 import type { DlnaSource } from '@/domain/source';
 import type { DlnaServer } from '@/services/dlna/types';
 import { sourceFilmsCleared } from '../catalog/slice';
 import { selectSourceDownloads } from '../downloads/selectors';
 import { deleteLocalFile } from '../downloads/thunks';
 import { deleteUnusedMovies } from '../lookup/cache';
+import { rescanSource } from '../scan/thunks';
+import { snackbarShown } from '../snackbar/slice';
 import { reportError } from '../snackbar/thunks';
 import type { AppThunk, AsyncAppThunk } from '../types';
 import { writeCredentials } from './credentials';
 import {
+  selectDlnaSourceByUdn,
   selectHttpSourceByUrl,
   selectSource,
-  selectSources,
   serverLocated,
   sourceActivated,
   sourceAdded,
@@ -45,10 +48,10 @@ export function saveHttpSource(
     }
 
     const sourceId = editedSourceId ?? createId();
-    const { host, hostname } = new URL(baseUrl);
+
     const fields = {
-      name: name.trim() || hostname,
-      host,
+      name: name.trim() || createDefaultName(baseUrl),
+      host: new URL(baseUrl).host,
       baseUrl,
       includeSubdirectories,
       hasCredentials: credentials !== undefined,
@@ -83,9 +86,7 @@ function setCredentials(
 export function saveDlnaSource(server: DlnaServer): AppThunk<DlnaSource> {
   return (dispatch, getState, { createId }) => {
     const { deviceUdn, friendlyName, host, descriptionUrl } = server;
-    const duplicate = selectSources(getState())
-      .filter(source => source.mode === 'dlna')
-      .find(source => source.deviceUdn === deviceUdn);
+    const duplicate = selectDlnaSourceByUdn(getState(), deviceUdn);
     if (duplicate) {
       dispatch(serverLocated({ sourceId: duplicate.id, server }));
       return duplicate;
@@ -104,6 +105,21 @@ export function saveDlnaSource(server: DlnaServer): AppThunk<DlnaSource> {
     };
     dispatch(sourceAdded(source));
     return source;
+  };
+}
+
+export function changeDlnaServer(
+  sourceId: string,
+  server: DlnaServer,
+): AsyncAppThunk {
+  return async (dispatch, getState) => {
+    const duplicate = selectDlnaSourceByUdn(getState(), server.deviceUdn);
+    if (duplicate && duplicate.id !== sourceId) {
+      dispatch(snackbarShown(`${duplicate.name} already has this address.`));
+      return;
+    }
+    dispatch(serverLocated({ sourceId, server }));
+    await dispatch(rescanSource(sourceId));
   };
 }
 

@@ -145,3 +145,12 @@ test('the mini controller opens the remote', async () => {
     screen.getByRole('adjustable', { name: 'TV volume' }),
   ).toBeOnTheScreen();
 });
+
+test('the details of a film that is being cast lead back to the remote', async () => {
+  await launchAndCast();
+  await pressButton('Close the remote');
+
+  await pressButton('Remote');
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+});
