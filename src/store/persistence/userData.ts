@@ -1,6 +1,7 @@
 import type { Reducer, UnknownAction } from '@reduxjs/toolkit';
 import {
   createMigrate,
+  createTransform,
   KEY_PREFIX,
   type MigrationManifest,
   persistReducer,
@@ -77,18 +78,27 @@ export function persistUserData(
       whitelist: USER_DATA_SLICE_NAMES,
       getStoredState: async () => undefined,
       timeout: 0,
-      // The default format nests JSON strings in JSON, which takes twice the time.
+      // redux-persist transforms only the slices that changed. Its own format
+      // would then escape each slice's JSON a second time, at twice the cost.
+      transforms: [createTransform(slice => JSON.stringify(slice))],
       serialize: false,
       storage: {
         ...storage,
-        setItem: (key: string, state: unknown) =>
-          storage.setItem(key, JSON.stringify(state)),
+        setItem: (key: string, jsonBySliceName: Record<string, string>) =>
+          storage.setItem(key, joinJsonFields(jsonBySliceName)),
       },
     },
     reducer,
   );
   // The state gains a `_persist` field, which nothing else reads.
   return persistedReducer as RootReducer;
+}
+
+function joinJsonFields(jsonByName: Record<string, string>): string {
+  const fields = Object.entries(jsonByName).map(
+    ([name, json]) => `"${name}":${json}`,
+  );
+  return `{${fields.join(',')}}`;
 }
 
 export function deleteUserData(storage: KeyValueStorage): Promise<void> {
