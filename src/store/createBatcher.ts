@@ -1,9 +1,8 @@
 export interface Batcher<Item> {
   addItem(item: Item): void;
   /** Delivers the collected items now. */
-  flush(): void;
-  /** Discards the collected items. */
-  cancel(): void;
+  flushItems(): void;
+  discardItems(): void;
 }
 
 const FIRST_DELAY_MS = 30;
@@ -22,21 +21,21 @@ export function createBatcher<Item>(
 
   function addItem(item: Item): void {
     items.push(item);
-    timer ??= setTimeout(flush, delayMs);
+    timer ??= setTimeout(flushItems, delayMs);
   }
 
-  function flush(): void {
+  function flushItems(): void {
     const batch = items;
-    cancel();
+    discardItems();
     delayMs = Math.min(delayMs * 2, MAX_DELAY_MS);
     if (batch.length > 0) onBatch(batch);
   }
 
-  function cancel(): void {
+  function discardItems(): void {
     clearTimeout(timer);
     timer = undefined;
     items = [];
   }
 
-  return { addItem, flush, cancel };
+  return { addItem, flushItems, discardItems };
 }

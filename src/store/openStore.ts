@@ -71,14 +71,14 @@ export async function openStore(services: StoreServices): Promise<AppStore> {
   dispatch(storeOpened());
   const subscriptions = subscribeToServices(services, dispatch);
 
-  function close(): void {
+  function closeStore(): void {
     subscriptions.forEach(unsubscribe => unsubscribe());
     persistor.pause();
     dispatch(storeClosed());
     clearListeners();
   }
 
-  return { ...store, dispatch, close };
+  return { ...store, dispatch, close: closeStore };
 }
 
 function subscribeToServices(

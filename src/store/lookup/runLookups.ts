@@ -35,7 +35,7 @@ export function runLookups(signal: AbortSignal): AsyncAppThunk {
       dispatch(lookupsAdvanced(results.length));
     });
     // The run that replaces this one must see these results, or it would repeat their requests.
-    signal.addEventListener('abort', batcher.flush);
+    signal.addEventListener('abort', batcher.flushItems);
     let failureCount = 0;
 
     async function runWorker(): Promise<void> {
@@ -57,7 +57,7 @@ export function runLookups(signal: AbortSignal): AsyncAppThunk {
     }
 
     await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
-    batcher.flush();
+    batcher.flushItems();
   };
 }
 

@@ -72,7 +72,7 @@ function scanIntoCatalog(source: Source, signal: AbortSignal): AsyncAppThunk {
       throwIfAborted(signal);
       dispatch(replaceSourceFilms(scan, files));
     } finally {
-      batcher.cancel();
+      batcher.discardItems();
     }
   };
 }
