@@ -83,6 +83,8 @@ function createScreenProject(displayName, preset) {
 // A .test.ts file runs in Node. A .test.tsx file renders screens, once per platform.
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test file leaves its copy of React Native in the worker's memory.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', {
       testMatch: ['**/*.test.ts'],

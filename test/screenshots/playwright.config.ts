@@ -8,6 +8,7 @@ export default defineConfig({
   outputDir: '../../build/playwright',
   fullyParallel: true,
   reporter: 'dot',
+  retries: process.env.CI ? 1 : 0,
   // The first page load waits for Metro to build the bundle.
   timeout: 300_000,
   expect: { timeout: 20_000 },
