@@ -9,7 +9,7 @@ const SECRET_KEY = 'movieDbApiKey';
 
 export function loadApiKeyStatus(): AsyncAppThunk {
   return async (dispatch, _getState, { secretStore, environment }) => {
-    const isStored = (await secretStore.getItem(SECRET_KEY)) !== null;
+    const isStored = !!(await secretStore.getItem(SECRET_KEY));
     const isBundled = !!environment.bundledApiKey;
     dispatch(apiKeyLoaded({ isStored, isBundled }));
   };

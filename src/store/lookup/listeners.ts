@@ -3,6 +3,7 @@ import { appForegrounded, selectIsOffline, storeOpened } from '../app/slice';
 import { browsedFilmsOpened } from '../browse/slice';
 import { scanFailed, scanSucceeded } from '../scan/slice';
 import { languageChanged } from '../settings/slice';
+import { reportError } from '../snackbar/thunks';
 import { sourceRemoved } from '../sources/slice';
 import type { StartListening } from '../types';
 import { loadApiKeyStatus } from './apiKey';
@@ -45,7 +46,9 @@ export function addLookupListeners(startListening: StartListening): void {
       cancelActiveListeners();
       const hasApiKey = selectApiKeyStatus(getState()) === 'present';
       if (hasApiKey && !selectIsOffline(getState())) {
-        await dispatch(runLookups(signal));
+        await dispatch(runLookups(signal)).catch(error =>
+          dispatch(reportError(error)),
+        );
       }
       if (!signal.aborted) dispatch(lookupsFinished());
     },
