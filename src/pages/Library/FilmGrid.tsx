@@ -17,6 +17,7 @@ import { rescanSource } from '@/store/scan/thunks';
 import { colors, spacing } from '@/theme/tokens';
 import { EmptyGrid } from './EmptyGrid';
 import { FilmCard } from './FilmCard';
+import { GridCell } from './GridCell';
 import { GridHeader } from './GridHeader';
 import { GRID_INSET, useColumnCount } from './gridLayout';
 import { useLoadedEntries } from './useLoadedEntries';
@@ -65,6 +66,7 @@ export function FilmGrid({ source }: { source: Source }): ReactNode {
       onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
       renderItem={renderCard}
       keyExtractor={getFilmKey}
+      CellRendererComponent={GridCell}
       numColumns={columnCount}
       ListHeaderComponent={<GridHeader source={source} />}
       ListEmptyComponent={<EmptyGrid source={source} />}
