@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { formatBytes } from '@/domain/formatting';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import {
   selectSpaceShortage,
   spaceShortageChanged,
@@ -11,7 +11,7 @@ import {
 /** Explains a download that was refused for lack of space, above any page. */
 export function SpaceShortageSheet(): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const shortage = useAppSelector(selectSpaceShortage);
   if (!shortage) return null;
 
@@ -24,8 +24,7 @@ export function SpaceShortageSheet(): ReactNode {
         {
           label: 'Manage downloads',
           icon: 'download',
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Downloads' }, { pop: true }),
+          onPress: () => openTab('Downloads'),
         },
       ]}
       onDismiss={() => dispatch(spaceShortageChanged(undefined))}

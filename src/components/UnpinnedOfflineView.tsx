@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { StatusView } from './StatusView';
 
 export function UnpinnedOfflineView(): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   return (
     <StatusView
       icon="cloud-off-outline"
@@ -14,8 +14,7 @@ export function UnpinnedOfflineView(): ReactNode {
         {
           label: 'Open Downloads',
           icon: 'download',
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Downloads' }, { pop: true }),
+          onPress: () => openTab('Downloads'),
         },
       ]}
     />

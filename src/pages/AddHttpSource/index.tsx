@@ -8,6 +8,7 @@ import { PageContent } from '@/components/PageContent';
 import { StackHeader } from '@/components/StackHeader';
 import type { ScannedFile } from '@/domain/film';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { type RequestState, useRequest } from '@/hooks/useRequest';
 import { useServices } from '@/hooks/useServices';
 import type { PageProps } from '@/router/routes';
@@ -21,9 +22,9 @@ import { type FormValues, useSourceForm } from './useSourceForm';
 
 export function AddHttpSourcePage({
   route,
-  navigation,
 }: PageProps<'AddHttpSource'>): ReactNode {
   const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
   const { httpDirectoryClient } = useServices();
   const source = useAppSelector(state =>
     selectSource(state, route.params?.sourceId),
@@ -41,8 +42,8 @@ export function AddHttpSourcePage({
 
   const isSaved = save.request.status === 'succeeded';
   useEffect(() => {
-    if (isSaved) navigation.popTo('Tabs', { screen: 'Library' });
-  }, [isSaved, navigation]);
+    if (isSaved) openTab('Library');
+  }, [isSaved, openTab]);
 
   function resetRequests(): void {
     test.resetRequest();

@@ -9,6 +9,7 @@ import { describePath } from '@/domain/describeSource';
 import type { ScannedFile } from '@/domain/film';
 import { hasLibrary } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useRequest } from '@/hooks/useRequest';
 import type { PageProps } from '@/router/routes';
 import { type DlnaListing, ROOT_CONTAINER_ID } from '@/services/dlna/types';
@@ -30,6 +31,7 @@ export function BrowsePage({
   const containerId = path.at(-1)?.id ?? ROOT_CONTAINER_ID;
   const titles = path.map(container => container.title);
   const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
   const source = useAppSelector(state => selectSource(state, sourceId));
   const isOffline = useAppSelector(selectIsOffline);
   const { request, startRequest } = useRequest<DlnaListing>();
@@ -53,7 +55,7 @@ export function BrowsePage({
   function pinCurrentContainer(): void {
     void impactAsync(ImpactFeedbackStyle.Light);
     dispatch(pinContainer(sourceId, containerId, titles));
-    navigation.popTo('Tabs', { screen: 'Library' });
+    openTab('Library');
   }
 
   const listing =

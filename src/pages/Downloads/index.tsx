@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { Children, type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -12,6 +12,7 @@ import { formatBytes, joinCaptionParts } from '@/domain/formatting';
 import { removeVideoExtension } from '@/domain/videoFile';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { selectDownloads, selectKeptFiles } from '@/store/downloads/selectors';
 import {
   selectFreeBytes,
@@ -47,7 +48,7 @@ export function DownloadsPage(): ReactNode {
 }
 
 function DownloadList(): ReactNode {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const downloads = useAppSelector(selectDownloads);
   const keptFiles = useAppSelector(selectKeptFiles);
 
@@ -60,7 +61,7 @@ function DownloadList(): ReactNode {
         actions={[
           {
             label: 'Browse your library',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
+            onPress: () => openTab('Library'),
           },
         ]}
       />

@@ -5,6 +5,7 @@ import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import type { Film } from '@/domain/film';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { selectIsOffline } from '@/store/app/slice';
 import { selectFilmDownload } from '@/store/downloads/selectors';
 import { requestDownload } from '@/store/downloads/thunks';
@@ -50,7 +51,7 @@ export function FilmActions({ film }: { film: Film }): ReactNode {
 
 function DownloadButton({ filmId }: { filmId: string }): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const isOffline = useAppSelector(selectIsOffline);
   const download = useAppSelector(state => selectFilmDownload(state, filmId));
   const [isRequesting, startTransition] = useTransition();
@@ -74,16 +75,7 @@ function DownloadButton({ filmId }: { filmId: string }): ReactNode {
       label={isDone ? 'On this device' : activeLabel}
       color={isDone ? colors.success : colors.accentText}
       // Until it is done, the second tap of a double tap must lead nowhere.
-      onPress={
-        isDone
-          ? () =>
-              navigation.navigate(
-                'Tabs',
-                { screen: 'Downloads' },
-                { pop: true },
-              )
-          : undefined
-      }
+      onPress={isDone ? () => openTab('Downloads') : undefined}
     />
   );
 }

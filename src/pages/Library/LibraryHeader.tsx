@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { BarTitle } from '@/components/BarTitle';
@@ -10,6 +9,7 @@ import { describeSource } from '@/domain/describeSource';
 import { formatCount, joinCaptionParts } from '@/domain/formatting';
 import { hasLibrary, type Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { selectLastSeenAt } from '@/store/catalog/selectors';
 import { selectFilmCount } from '@/store/library/selectors';
 import { emailFilmList } from '@/store/library/thunks';
@@ -21,7 +21,7 @@ import { layout, spacing } from '@/theme/tokens';
 
 export function LibraryHeader({ source }: { source: Source }): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const sources = useAppSelector(selectSources);
   const filmCount = useAppSelector(selectFilmCount);
   const { isScanning } = useAppSelector(state =>
@@ -43,7 +43,7 @@ export function LibraryHeader({ source }: { source: Source }): ReactNode {
     {
       label: 'Add or manage sources',
       icon: 'plus',
-      onPress: () => navigation.navigate('Tabs', { screen: 'Sources' }),
+      onPress: () => openTab('Sources'),
     },
   ];
   const emailItem: MenuItem = {

@@ -9,6 +9,7 @@ import { SOURCE_ICONS } from '@/components/sourceIcons';
 import { describeSource } from '@/domain/describeSource';
 import { hasLibrary, type Source } from '@/domain/source';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import {
   selectActiveSourceId,
   sourceActivated,
@@ -23,6 +24,7 @@ type Overlay = 'menu' | 'rename' | 'editAddress' | 'delete';
 export function SourceRow({ source }: { source: Source }): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const [overlay, setOverlay] = useState<Overlay>();
   const sourceId = source.id;
   const isActive = useAppSelector(selectActiveSourceId) === sourceId;
@@ -34,7 +36,7 @@ export function SourceRow({ source }: { source: Source }): ReactNode {
   function openSource(): void {
     if (hasLibrary(source)) {
       dispatch(sourceActivated(sourceId));
-      navigation.navigate('Tabs', { screen: 'Library' });
+      openTab('Library');
     } else {
       navigation.navigate('Browse', { sourceId });
     }

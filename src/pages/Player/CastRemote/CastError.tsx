@@ -7,6 +7,7 @@ import type { Failure } from '@/domain/failure';
 import { getSourceId } from '@/domain/film';
 import { formatPosition } from '@/domain/formatting';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { reconnectCast } from '@/store/cast/rejoinCast';
 import { stopPlayback, transferPlayback } from '@/store/playback/session';
 import type { PlaybackSession } from '@/store/playback/slice';
@@ -45,6 +46,7 @@ function useErrorContent(
 ): ErrorContent {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const source = useAppSelector(state =>
     selectSource(state, item.filmId && getSourceId(item.filmId)),
   );
@@ -54,7 +56,7 @@ function useErrorContent(
     if (source?.mode === 'http') {
       navigation.navigate('AddHttpSource', { sourceId: source.id });
     } else {
-      navigation.navigate('Tabs', { screen: 'Sources' }, { pop: true });
+      openTab('Sources');
     }
     dispatch(stopPlayback());
   }
