@@ -63,3 +63,11 @@ export function createFilmId(sourceId: string, relativePath: string): string {
 export function getSourceId(filmId: string): string {
   return filmId.slice(0, filmId.indexOf('/'));
 }
+
+/** The movie database id that applies to `film`. A manual match outranks the lookup's. */
+export function getMatchedMovieId(
+  film: FilmRecord,
+  manualMatchId: string | undefined,
+): string | undefined {
+  return manualMatchId ?? film.metadataId;
+}

@@ -1,4 +1,4 @@
-import type { FilmRecord } from './film';
+import { type FilmRecord, getMatchedMovieId } from './film';
 import type { Metadata } from './metadata';
 import { normalizeText } from './normalizeText';
 
@@ -26,7 +26,7 @@ export function createLibraryEntry(
 ): LibraryEntry {
   return {
     filmId: film.id,
-    externalId: manualMatchId ?? film.metadataId,
+    externalId: getMatchedMovieId(film, manualMatchId),
     addedAt: film.addedAt,
     metadata,
     year: metadata.year,

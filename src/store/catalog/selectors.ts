@@ -1,4 +1,4 @@
-import type { Film, FilmRecord } from '@/domain/film';
+import { type Film, type FilmRecord, getMatchedMovieId } from '@/domain/film';
 import type { FilmUserData } from '@/domain/filmUserData';
 import type { MediaFormat } from '@/domain/mediaFormat';
 import type { MovieRecord } from '@/domain/metadata';
@@ -49,7 +49,7 @@ export function getMatchedMovie(
   film: FilmRecord,
   manualMatchId: string | undefined,
 ): MovieRecord | undefined {
-  const externalId = manualMatchId ?? film.metadataId;
+  const externalId = getMatchedMovieId(film, manualMatchId);
   return externalId ? getRow(movies, externalId) : undefined;
 }
 

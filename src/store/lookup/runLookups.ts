@@ -1,5 +1,5 @@
 import { getFailure } from '@/domain/failure';
-import type { FilmRecord } from '@/domain/film';
+import { type FilmRecord, getMatchedMovieId } from '@/domain/film';
 import { isMovieCurrent, isSearchDue } from '@/domain/lookupRules';
 import { selectBrowsedFilmIds } from '../browse/slice';
 import { selectFilmRecord, selectMovie } from '../catalog/selectors';
@@ -74,7 +74,7 @@ function findDueFilms(
   for (const filmId of [...selectBrowsedFilmIds(state), ...libraryFilmIds]) {
     const film = selectFilmRecord(state, filmId);
     if (!film) continue;
-    const externalId = manualMatchIds[filmId] ?? film.metadataId;
+    const externalId = getMatchedMovieId(film, manualMatchIds[filmId]);
     const isDue = externalId
       ? !isMovieCurrent(selectMovie(state, externalId), language, now)
       : isSearchDue(film, now);
