@@ -1,8 +1,8 @@
 import { getFailure, ServiceError } from '@/domain/failure';
 import { SOURCE_TIMEOUT_MS } from '@/domain/limits';
 import type { MediaFormat } from '@/domain/mediaFormat';
-import { subscribeToAbort } from '../cancellation';
 import type { HttpClient, RemoteFile } from '../http/types';
+import { runInAbortScope } from '../runInAbortScope';
 import { openRangeReader } from './openRangeReader';
 import { readMediaFormat } from './readMediaFormat';
 import { requestRange } from './requestRange';
@@ -58,26 +58,25 @@ async function fetchSizeByRange(
   }
 }
 
-async function fetchMediaFormat(
+function fetchMediaFormat(
   httpClient: HttpClient,
   file: RemoteFile,
   signal: AbortSignal | undefined,
 ): Promise<MediaFormat> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), PROBE_TIMEOUT_MS);
-  const unsubscribe = subscribeToAbort(signal, () => controller.abort());
-  try {
-    const reader = await openRangeReader(httpClient, file, controller.signal);
-    return await readMediaFormat(reader);
-  } catch (error) {
-    const isTimeout = controller.signal.aborted && !signal?.aborted;
-    if (!isTimeout) throw error;
-    throw new ServiceError(
-      { kind: 'timeout' },
-      `The format probe timed out: timeoutMs=${PROBE_TIMEOUT_MS}`,
-    );
-  } finally {
-    clearTimeout(timer);
-    unsubscribe();
-  }
+  return runInAbortScope(signal, async scope => {
+    const timer = setTimeout(() => scope.abort(), PROBE_TIMEOUT_MS);
+    try {
+      const reader = await openRangeReader(httpClient, file, scope.signal);
+      return await readMediaFormat(reader);
+    } catch (error) {
+      const isTimeout = scope.signal.aborted && !signal?.aborted;
+      if (!isTimeout) throw error;
+      throw new ServiceError(
+        { kind: 'timeout' },
+        `The format probe timed out: timeoutMs=${PROBE_TIMEOUT_MS}`,
+      );
+    } finally {
+      clearTimeout(timer);
+    }
+  });
 }
