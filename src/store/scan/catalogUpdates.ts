@@ -12,8 +12,8 @@ import type { AppThunk } from '../types';
 interface Scan {
   source: Source;
   startedAt: number;
-  /** The source's films when the scan started. */
-  initialFilms: FilmRecord[];
+  /** Whether the source had no films when the scan started. */
+  isFirstScan: boolean;
   /** When the source's previous complete scan ended. */
   lastSeenAt?: number;
 }
@@ -34,18 +34,23 @@ export function addScannedFiles(
 /** Stores the complete result, touching only the rows that differ. */
 export function replaceSourceFilms(scan: Scan, files: ScannedFile[]): AppThunk {
   return (dispatch, getState) => {
-    const { source, startedAt } = scan;
+    const { source, startedAt, isFirstScan, lastSeenAt = 0 } = scan;
     const storedFilms = listSourceFilms(getState().catalog.films, source.id);
     const unseenFilms = new Map(
       storedFilms.map(film => [film.relativePath, film]),
     );
     const changes: RowChange<FilmRecord>[] = [];
+    const addedFilms: FilmRecord[] = [];
 
     for (const file of files) {
       const previous = unseenFilms.get(file.relativePath);
       unseenFilms.delete(file.relativePath);
       const film = createFilmRecord(source, file, previous, startedAt);
       if (film !== previous) changes.push([film.id, film]);
+      // A stored film that is newer than lastSeenAt came from an interrupted scan.
+      if (isFirstScan || !previous || film.addedAt > lastSeenAt) {
+        addedFilms.push(film);
+      }
     }
     for (const film of unseenFilms.values()) changes.push([film.id, undefined]);
 
@@ -56,34 +61,30 @@ export function replaceSourceFilms(scan: Scan, files: ScannedFile[]): AppThunk {
         lastSeenAt: [[source.id, Date.now()]],
       }),
     );
-    dispatch(moveUserData(scan));
+    dispatch(moveUserData(source.id, addedFilms, [...unseenFilms.values()]));
   };
 }
 
 /** Gives each file that moved within the source the user data and the download of its old path. */
-function moveUserData({
-  source,
-  initialFilms,
-  lastSeenAt = 0,
-}: Scan): AppThunk {
+function moveUserData(
+  sourceId: string,
+  addedFilms: FilmRecord[],
+  removedFilms: FilmRecord[],
+): AppThunk {
   return (dispatch, getState) => {
-    const { films } = getState().catalog;
-    const initialById = new Map(initialFilms.map(film => [film.id, film]));
-    // An initial film that is newer than lastSeenAt came from an interrupted scan.
-    const addedFilms = listSourceFilms(films, source.id).filter(
-      film => !initialById.has(film.id) || film.addedAt > lastSeenAt,
-    );
     if (addedFilms.length === 0) return;
 
+    const { films } = getState().catalog;
+    const removedById = new Map(removedFilms.map(film => [film.id, film]));
     const referencedFilmIds = new Set([
       ...Object.keys(selectUserDataByFilmId(getState())),
       ...selectDownloads(getState()).map(download => download.filmId),
     ]);
     const missingFilms = [...referencedFilmIds]
       .filter(
-        filmId => getSourceId(filmId) === source.id && !getRow(films, filmId),
+        filmId => getSourceId(filmId) === sourceId && !getRow(films, filmId),
       )
-      .map(filmId => initialById.get(filmId) ?? parseFilmId(filmId));
+      .map(filmId => removedById.get(filmId) ?? parseFilmId(filmId));
     dispatch(filmsMoved(findFilmMoves(missingFilms, addedFilms)));
   };
 }

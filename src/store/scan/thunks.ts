@@ -55,17 +55,17 @@ function scanIntoCatalog(source: Source, signal: AbortSignal): AsyncAppThunk {
     const scan = {
       source,
       startedAt: Date.now(),
-      initialFilms: listSourceFilms(getState().catalog.films, source.id),
+      isFirstScan:
+        listSourceFilms(getState().catalog.films, source.id).length === 0,
       lastSeenAt: selectLastSeenAt(getState(), source.id),
     };
     const batcher = createBatcher<ScannedFile>(files => {
       if (!signal.aborted) dispatch(addScannedFiles(scan, files));
     });
     // A rescan already has a list to show, so only a first scan stores partial results.
-    const onFiles =
-      scan.initialFilms.length === 0
-        ? (files: ScannedFile[]) => files.forEach(batcher.addItem)
-        : undefined;
+    const onFiles = scan.isFirstScan
+      ? (files: ScannedFile[]) => files.forEach(batcher.addItem)
+      : undefined;
 
     try {
       const files = await dispatch(listSourceFiles(source, signal, onFiles));
